@@ -1,0 +1,3 @@
+export * from './classifyFood';
+export * from './food';
+export * from './nutrients';

@@ -1,0 +1,3 @@
+export * from './foodPreferences';
+export * from './profile';
+export * from './weeklyCycle';
