@@ -1,1 +1,3 @@
-export {};
+export * from './assistantRequest';
+export * from './chatMessage';
+export * from './receipt';
