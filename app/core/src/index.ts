@@ -8,5 +8,6 @@ export * from './meals';
 export * from './plan';
 export * from './profile';
 export * from './progress';
+export * from './savedFoods';
 export * from './search';
 export * from './targets';

@@ -1,1 +1,3 @@
-export {};
+export * from './mealGap';
+export * from './mealLookup';
+export * from './mealSchedule';
