@@ -1,1 +1,2 @@
-export {};
+export * from './normalizeBarcode';
+export * from './tokenizeSearchText';
