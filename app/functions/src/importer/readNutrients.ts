@@ -1,0 +1,53 @@
+import type { Nutrients } from '@macrocycle/core';
+
+import { parseNumber, parseOptionalNumber, readArchiveCsv } from './readArchiveCsv';
+
+/** Each nutrient's ids by preference. The last is its nutrient number, which the survey uses. */
+const NUTRIENT_IDS: Record<keyof Nutrients, string[]> = {
+  kcal: ['1008', '2048', '2047', '208'],
+  protein: ['1003', '203'],
+  carb: ['1005', '1050', '205'],
+  fat: ['1004', '1085', '204'],
+};
+const ALL_NUTRIENT_IDS = Object.values(NUTRIENT_IDS).flat();
+
+/** One food's amounts, indexed like `ALL_NUTRIENT_IDS`. */
+type Amounts = (number | null)[];
+
+function selectAmount(amounts: Amounts, nutrient: keyof Nutrients): number | undefined {
+  return NUTRIENT_IDS[nutrient]
+    .map((nutrientId) => amounts[ALL_NUTRIENT_IDS.indexOf(nutrientId)])
+    .find((amount) => typeof amount === 'number');
+}
+
+/**
+ * Returns the unrounded nutrients per 100 g of the foods in `fdcIds`, by `fdc_id`. A food that the
+ * archive lacks, or that has no value for energy or for a macro, has no entry.
+ */
+export async function readNutrients(
+  archivePath: string,
+  fdcIds: Iterable<number>,
+): Promise<Map<number, Nutrients>> {
+  const amountsByFdcId = new Map<number, Amounts>();
+  for (const fdcId of fdcIds) amountsByFdcId.set(fdcId, []);
+
+  const columns = ['fdc_id', 'nutrient_id', 'amount'] as const;
+  await readArchiveCsv(archivePath, 'food_nutrient.csv', columns, (row) => {
+    const index = ALL_NUTRIENT_IDS.indexOf(row.nutrient_id);
+    if (index === -1) return;
+    const amounts = amountsByFdcId.get(parseNumber(row, 'fdc_id'));
+    if (amounts) amounts[index] = parseOptionalNumber(row, 'amount');
+  });
+
+  const nutrientsByFdcId = new Map<number, Nutrients>();
+  for (const [fdcId, amounts] of amountsByFdcId) {
+    const kcal = selectAmount(amounts, 'kcal');
+    const protein = selectAmount(amounts, 'protein');
+    const carb = selectAmount(amounts, 'carb');
+    const fat = selectAmount(amounts, 'fat');
+    if (kcal !== undefined && protein !== undefined && carb !== undefined && fat !== undefined) {
+      nutrientsByFdcId.set(fdcId, { kcal, protein, carb, fat });
+    }
+  }
+  return nutrientsByFdcId;
+}
