@@ -1,1 +1,10 @@
+export * from './customFood';
+export {
+  findEnergyWarning,
+  foodLabelSchema,
+  MAX_LABEL_TEXT_LENGTH,
+  type EnergyWarningCode,
+  type FoodLabel,
+  type FoodLabelErrorCode,
+} from './foodLabel';
 export * from './savedFood';
