@@ -66,6 +66,10 @@ export const profileSchema = z
     adjustmentKcal: z.number().default(0),
     /** The first day of each seven-day diet break. */
     dietBreakStartDates: z.array(localDateSchema).default([]),
+    /** The dates on which the user resumed the diet before a break's seventh day had passed. */
+    dietResumeDates: z.array(localDateSchema).default([]),
+    /** The date of the last edit of `bodyFatPct`. If null, it was measured at `startWeightKg`. */
+    bodyFatDate: localDateSchema.nullable().default(null),
     weeklyCycle: weeklyCycleSchema.default(DEFAULT_WEEKLY_CYCLE),
     /** Weekday indexes, 0 for Monday. */
     trainingWeekdays: z.array(z.int().min(0).max(6)).default([]),

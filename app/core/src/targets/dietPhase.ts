@@ -1,4 +1,4 @@
-import { countDaysBetween, type LocalDate } from '../calendar';
+import { addDays, type LocalDate } from '../calendar';
 import { isFatLossGoal, type Profile } from '../profile';
 
 export const DIET_BREAK_DAYS = 7;
@@ -13,11 +13,26 @@ export function hasTargetDatePassed(profile: Profile, date: LocalDate): boolean 
   return targetDate !== null && date > targetDate;
 }
 
-/** Returns the first day of the diet break that contains `date`, or null. */
-export function findDietBreakStartDate(profile: Profile, date: LocalDate): LocalDate | null {
+export interface DietBreak {
+  startDate: LocalDate;
+  /** The first day after the break. */
+  resumeDate: LocalDate;
+}
+
+export function listDietBreaks({ dietBreakStartDates, dietResumeDates }: Profile): DietBreak[] {
+  return dietBreakStartDates.map((startDate) => ({
+    startDate,
+    resumeDate: dietResumeDates.reduce(
+      (earliest, date) => (date > startDate && date < earliest ? date : earliest),
+      addDays(startDate, DIET_BREAK_DAYS),
+    ),
+  }));
+}
+
+/** Returns the diet break that contains `date`, or null. */
+export function findDietBreak(profile: Profile, date: LocalDate): DietBreak | null {
+  const dietBreaks = listDietBreaks(profile);
   return (
-    profile.dietBreakStartDates.find(
-      (startDate) => startDate <= date && countDaysBetween(startDate, date) < DIET_BREAK_DAYS,
-    ) ?? null
+    dietBreaks.find(({ startDate, resumeDate }) => startDate <= date && date < resumeDate) ?? null
   );
 }

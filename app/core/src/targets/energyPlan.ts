@@ -4,7 +4,7 @@ import { calculateAgeYears, getWeekdayIndex, type LocalDate } from '../calendar'
 import { isFatLossGoal, type DayType, type Profile } from '../profile';
 import { calculateBasalKcal, calculateMinHealthyWeightKg } from './bodyMetrics';
 import { calculateCycleTargets, MIN_DAY_KCAL, type DayTargets } from './cycleTargets';
-import { findDietBreakStartDate, hasTargetDatePassed } from './dietPhase';
+import { findDietBreak, hasTargetDatePassed } from './dietPhase';
 
 export const ADULT_AGE_YEARS = 18;
 const BASAL_FLOOR_MULTIPLIER = 1.1;
@@ -49,6 +49,8 @@ export interface EnergyPlan extends BaseKcalRule {
   deficitShare: number;
   /** Whether no deficit remains, for any reason. */
   isAtMaintenance: boolean;
+  /** Whether a safety limit or a diet break fixes the base calories at maintenance. */
+  isDeficitSuspended: boolean;
   isDietBreak: boolean;
   /** The limits in force, in the order in which they apply. */
   safetyLimits: SafetyLimit[];
@@ -88,14 +90,18 @@ export function calculateEnergyPlan({ profile, weightKg, date }: TargetsInput): 
   const underage = ageYears < ADULT_AGE_YEARS;
   const underweight = weightKg < calculateMinHealthyWeightKg(heightCm);
   const targetDatePassed = hasTargetDatePassed(profile, date);
-  const isDietBreak = findDietBreakStartDate(profile, date) !== null;
-  const rule =
-    underage || underweight || targetDatePassed || isDietBreak
-      ? createMaintenanceRule(maintenanceKcal)
-      : createDeficitRule(profile, basalKcal);
+  const isDietBreak = findDietBreak(profile, date) !== null;
+  const isDeficitSuspended = underage || underweight || targetDatePassed || isDietBreak;
+  const rule = isDeficitSuspended
+    ? createMaintenanceRule(maintenanceKcal)
+    : createDeficitRule(profile, basalKcal);
 
-  const adjustedKcal = rule.formulaKcal + profile.adjustmentKcal;
-  const baseKcal = clamp(adjustedKcal, rule.minBaseKcal, rule.maxBaseKcal);
+  const appliedAdjustmentKcal = clamp(
+    profile.adjustmentKcal,
+    rule.minBaseKcal - rule.formulaKcal,
+    rule.maxBaseKcal - rule.formulaKcal,
+  );
+  const baseKcal = rule.formulaKcal + appliedAdjustmentKcal;
   const cycle = calculateCycleTargets(baseKcal, weightKg);
   // meanDayKcal exceeds baseKcal only when MIN_DAY_KCAL has raised some days.
   const deficitShare = Math.max(0, 1 - Math.max(baseKcal, cycle.meanDayKcal) / maintenanceKcal);
@@ -112,10 +118,11 @@ export function calculateEnergyPlan({ profile, weightKg, date }: TargetsInput): 
     basalKcal,
     maintenanceKcal,
     baseKcal,
-    appliedAdjustmentKcal: baseKcal - rule.formulaKcal,
+    appliedAdjustmentKcal,
     meanDayKcal: cycle.meanDayKcal,
     deficitShare,
     isAtMaintenance: deficitShare === 0,
+    isDeficitSuspended,
     isDietBreak,
     safetyLimits: SAFETY_LIMITS.filter((limit) => isLimitInForce[limit]),
     targetsByDayType: cycle.targetsByDayType,

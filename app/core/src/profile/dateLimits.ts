@@ -1,0 +1,16 @@
+import { subYears } from 'date-fns/subYears';
+
+import { addDays, parseLocalDate, toLocalDate, type LocalDate } from '../calendar';
+
+export const MIN_AGE_YEARS = 16;
+export const MIN_DAYS_TO_TARGET_DATE = 14;
+
+/** Applies only to a new or changed target date, so a profile stays editable in its last weeks. */
+export function getEarliestTargetDate(today: LocalDate): LocalDate {
+  return addDays(today, MIN_DAYS_TO_TARGET_DATE);
+}
+
+/** Returns the birth date of a user who turns `MIN_AGE_YEARS` on `today`. */
+export function getLatestBirthDate(today: LocalDate): LocalDate {
+  return toLocalDate(subYears(parseLocalDate(today), MIN_AGE_YEARS));
+}
