@@ -15,3 +15,6 @@ export type AssistantRequest = z.infer<typeof assistantRequestSchema>;
 
 export const assistantResponseSchema = z.object({ text: z.string().min(1) });
 export type AssistantResponse = z.infer<typeof assistantResponseSchema>;
+
+/** The `details` of the daily limit error. Cloud Run also responds with 429, when at capacity. */
+export const DAILY_LIMIT_ERROR_DETAILS = 'dailyLimit';
