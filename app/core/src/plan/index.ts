@@ -1,1 +1,3 @@
+export * from './mealItems';
 export * from './planDay';
+export * from './solvePortions';
