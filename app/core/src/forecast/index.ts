@@ -1,1 +1,10 @@
-export {};
+export * from './bodyComposition';
+export * from './checkIn';
+export * from './checkInEvaluation';
+export { getNextCheckInDate, isCheckInDue } from './checkInSchedule';
+export * from './dietBreak';
+export * from './dietWeek';
+export { KCAL_PER_KG } from './energyBalance';
+export * from './forecast';
+export * from './goalResult';
+export * from './targetWeight';
