@@ -1,3 +1,18 @@
-export * from './mealGap';
+export * from './editItems';
+export * from './fitMeal';
+export {
+  calculateMealGap,
+  findMostLackingGroup,
+  MACRO_TOLERANCE_G,
+  type GapStatus,
+  type MacroGap,
+  type TargetGap,
+} from './mealGap';
 export * from './mealLookup';
 export * from './mealSchedule';
+export * from './multiDayEdits';
+export * from './offPlanEntries';
+export * from './presetGrams';
+export * from './rankStaples';
+export * from './rebalanceDay';
+export * from './stapleStates';

@@ -1,0 +1,86 @@
+import clamp from 'lodash/clamp';
+import maxBy from 'lodash/maxBy';
+
+import { FOOD_GROUPS, type Food, type FoodGroup } from '../foods/food';
+import { sumNutrients } from '../foods/nutrients';
+import { GRAMS_RANGE, type Meal } from '../plan/planDay';
+import { GRAMS_STEP, roundGrams } from '../plan/solvePortions';
+import { calculateMissingMacros, MACRO_TOLERANCE_G } from './mealGap';
+
+/** The most of one food that a preset or a fit proposes. */
+export const MAX_PROPOSED_GRAMS = 1000;
+const DEFAULT_SERVING_GRAMS = 100;
+
+/** A position in a meal that a food can fill. */
+export interface MealSlot {
+  meal: Meal;
+  /** The item that the food replaces, or null if the food is added. */
+  itemId: string | null;
+}
+
+/** What picking `food` does to a meal. */
+export interface FoodPreview<FoodType extends Food = Food> {
+  food: FoodType;
+  grams: number;
+  /** The macro that the food pushes furthest past the tolerance, and the meal's excess of it. */
+  excess: { macro: FoodGroup; grams: number } | null;
+  /** The grams of the food's own macro that stay missing, or null within the tolerance. */
+  shortfallG: number | null;
+}
+
+/** Returns the whole grams of `macro` that a food in `slot` has to supply. */
+export function calculateNeededMacroG({ meal, itemId }: MealSlot, macro: FoodGroup): number {
+  return Math.max(0, Math.round(calculateMissingMacros(meal, itemId)[macro]));
+}
+
+/** Returns the nearest whole number in `GRAMS_RANGE`. */
+export function toValidGrams(grams: number): number {
+  return clamp(Math.round(grams), GRAMS_RANGE.min, GRAMS_RANGE.max);
+}
+
+/** Returns one serving in whole grams, or 100 g if `food` has none. */
+export function getServingGrams({ serving }: Pick<Food, 'serving'>): number {
+  return toValidGrams(serving?.grams ?? DEFAULT_SERVING_GRAMS);
+}
+
+/**
+ * Returns the grams of `food` that supply what the other items leave of its macro. Returns null
+ * if nothing is missing or more than `MAX_PROPOSED_GRAMS` would be needed.
+ */
+export function calculateMatchingGrams(
+  { meal, itemId }: MealSlot,
+  { group, per100g }: Pick<Food, 'group' | 'per100g'>,
+): number | null {
+  const missingG = calculateMissingMacros(meal, itemId)[group];
+  // Next to another source of the macro, a gap within the tolerance is only a rounding residual.
+  const hasOtherSource = meal.items.some((item) => item.id !== itemId && item.group === group);
+  if (missingG <= (hasOtherSource ? MACRO_TOLERANCE_G : 0)) return null;
+
+  const grams = (missingG * 100) / per100g[group];
+  return grams > MAX_PROPOSED_GRAMS ? null : Math.max(GRAMS_STEP, roundGrams(grams));
+}
+
+/** Returns the matching grams or, if there are none, one serving. */
+export function calculatePresetGrams(slot: MealSlot, food: Food): number {
+  return calculateMatchingGrams(slot, food) ?? getServingGrams(food);
+}
+
+export function previewFood<FoodType extends Food>(
+  slot: MealSlot,
+  food: FoodType,
+): FoodPreview<FoodType> {
+  const grams = calculatePresetGrams(slot, food);
+  const missing = calculateMissingMacros(slot.meal, slot.itemId);
+  const supplied = sumNutrients([{ per100g: food.per100g, grams }]);
+  // A food that supplies little of a macro is not the cause of an excess of it.
+  const excesses = FOOD_GROUPS.filter((macro) => supplied[macro] > MACRO_TOLERANCE_G)
+    .map((macro) => ({ macro, grams: Math.round(supplied[macro] - missing[macro]) }))
+    .filter((excess) => excess.grams > MACRO_TOLERANCE_G);
+  const shortfallG = Math.round(missing[food.group] - supplied[food.group]);
+  return {
+    food,
+    grams,
+    excess: maxBy(excesses, (excess) => excess.grams) ?? null,
+    shortfallG: shortfallG > MACRO_TOLERANCE_G ? shortfallG : null,
+  };
+}
