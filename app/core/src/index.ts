@@ -10,4 +10,5 @@ export * from './profile';
 export * from './progress';
 export * from './savedFoods';
 export * from './search';
+export * from './shopping';
 export * from './targets';

@@ -7,4 +7,6 @@ export {
   type FoodLabel,
   type FoodLabelErrorCode,
 } from './foodLabel';
+export { createLocalFoodIndex, type LocalFoodIndex } from './localFoodIndex';
+export * from './localSearch';
 export * from './savedFood';
