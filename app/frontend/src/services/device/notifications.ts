@@ -98,8 +98,15 @@ export const deviceNotifications: Notifications = {
   },
 
   onTap(listener) {
+    let lastDeliveryKey: string | null = null;
+
     function handleResponse({ notification }: ExpoNotifications.NotificationResponse): void {
       ExpoNotifications.clearLastNotificationResponse();
+      // The tap that launches the app can arrive both as the last response and as an event.
+      const deliveryKey = `${notification.request.identifier}@${notification.date}`;
+      if (deliveryKey === lastDeliveryKey) return;
+      lastDeliveryKey = deliveryKey;
+
       const url = notification.request.content.data?.url;
       if (typeof url === 'string') listener(url);
     }

@@ -6,7 +6,6 @@ import type { Entitlement, PurchaseResult } from '../billing';
 
 /** Values of Google Play's `BillingResponseCode`. */
 export const PLAY_RESPONSE_CODES = {
-  ok: 0,
   userCanceled: 1,
   /** Includes a declined payment method. */
   billingUnavailable: 3,
