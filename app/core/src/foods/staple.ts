@@ -45,7 +45,7 @@ export type StoreSection = (typeof STORE_SECTIONS)[number];
 const mealTypeSchema = z.enum(['breakfast', 'main', 'snack']);
 export type MealType = z.infer<typeof mealTypeSchema>;
 
-const dishSchema = z.enum([
+export const DISHES = [
   'porridge',
   'cerealBowl',
   'fruitBowl',
@@ -61,15 +61,15 @@ const dishSchema = z.enum([
   'stuffedPotato',
   'pasta',
   'tacos',
-]);
-export type Dish = z.infer<typeof dishSchema>;
+] as const;
+export type Dish = (typeof DISHES)[number];
 
 const selectionSchema = z.object({
   mealTypes: z.array(mealTypeSchema).min(1),
-  /** The `mealTypes` in which the food is tried last, such as egg whites in a main meal. */
+  /** The `mealTypes` in which the food appears only if the preferences leave few others. */
   fallbackMealTypes: z.array(mealTypeSchema),
   /** Foods go together if they have a dish in common. */
-  dishes: z.array(dishSchema).min(1),
+  dishes: z.array(z.enum(DISHES)).min(1),
   /** Grams in a meal of ordinary size. */
   portionRange: z.object({ min: z.int().positive(), max: z.int().positive() }),
   /** The relative probability of being first in a week's order. */

@@ -1,0 +1,64 @@
+import minBy from 'lodash/minBy';
+
+import { findStaple, type MealType } from '../foods';
+import type { Candidate } from './candidates';
+import type { Meal } from './planDay';
+
+/** The protein that every day has once, unless the user excludes it. */
+export const DAILY_PROTEIN_ID = 'chicken-breast-cooked';
+
+const MEAL_TYPES_BY_MEAL_COUNT: Record<number, MealType[]> = {
+  3: ['breakfast', 'main', 'main'],
+  4: ['breakfast', 'snack', 'main', 'main'],
+  5: ['breakfast', 'snack', 'main', 'main', 'snack'],
+  6: ['breakfast', 'snack', 'main', 'main', 'main', 'snack'],
+  7: ['breakfast', 'snack', 'main', 'main', 'snack', 'main', 'snack'],
+};
+
+/** Returns the type by position, not by clock time, so that a night shift starts with breakfast. */
+export function getMealType(meal: Meal, dayMeals: readonly Meal[]): MealType {
+  return MEAL_TYPES_BY_MEAL_COUNT[dayMeals.length]?.[meal.index] ?? 'main';
+}
+
+/** Returns whether `meal` has the staple `foodId` in either state. */
+export function hasStaple(meal: Meal, foodId: string): boolean {
+  const counterpartId = findStaple(foodId)?.counterpartId;
+  return meal.items.some((item) => item.foodId === foodId || item.foodId === counterpartId);
+}
+
+function hasPowder(meal: Meal): boolean {
+  return meal.items.some((item) => findStaple(item.foodId)?.category === 'powder');
+}
+
+/** Returns the leanest main meal, which leaves the others for fattier proteins. */
+export function findDailyProteinMeal(dayMeals: readonly Meal[]): Meal | undefined {
+  const mainMeals = dayMeals.filter((meal) => getMealType(meal, dayMeals) === 'main');
+  return minBy(mainMeals, (meal) => meal.fatG);
+}
+
+/** What the other meals of the day mean for the selection in one meal. */
+export interface DayRules {
+  needsDailyProtein: boolean;
+  /** Returns true for an adjacent meal's protein, a second powder and a second daily protein. */
+  isRepetition: (candidate: Candidate) => boolean;
+}
+
+export function createDayRules(meal: Meal, dayMeals: readonly Meal[]): DayRules {
+  const otherMeals = dayMeals.filter(({ index }) => index !== meal.index);
+  const adjacentFoodIds = otherMeals
+    .filter(({ index }) => Math.abs(index - meal.index) === 1)
+    .flatMap(({ items }) => items.map((item) => item.foodId));
+  const hasPowderElsewhere = otherMeals.some(hasPowder);
+  const needsDailyProtein =
+    findDailyProteinMeal(dayMeals)?.index === meal.index &&
+    !otherMeals.some((otherMeal) => hasStaple(otherMeal, DAILY_PROTEIN_ID));
+
+  function isRepetition({ key, food }: Candidate): boolean {
+    if (food.group !== 'protein') return false;
+    if (key === DAILY_PROTEIN_ID) return !needsDailyProtein;
+    if (food.category === 'powder') return hasPowderElsewhere;
+    return adjacentFoodIds.some((foodId) => foodId === food.id || foodId === food.counterpartId);
+  }
+
+  return { needsDailyProtein, isRepetition };
+}

@@ -1,0 +1,127 @@
+import type { FoodGroup, MealType } from '../foods';
+import type { Candidate } from './candidates';
+import { findSharedDishes, listCombinations } from './combinations';
+import { createDayRules, DAILY_PROTEIN_ID, getMealType, type DayRules } from './dayRules';
+import type { MealDraft } from './mealDraft';
+import {
+  applySolution,
+  findBestSolution,
+  isImprovement,
+  solveMeal,
+  type MealSolution,
+} from './mealSolution';
+import type { Meal } from './planDay';
+
+/**
+ * A week takes new foods for variety until it has this many. The rest of its 18 is reserved for
+ * meals that the earlier foods cannot solve.
+ */
+const VARIETY_FOOD_COUNT = 15;
+
+/** How many foods of each group a meal type rotates through. */
+const ROTATION_SIZE: Record<MealType, Record<FoodGroup, number>> = {
+  breakfast: { protein: 2, carb: 2, fat: 1 },
+  main: { protein: 4, carb: 3, fat: 2 },
+  snack: { protein: 2, carb: 2, fat: 2 },
+};
+
+/** A later stage that also misses the target has to be this much closer to be worth its cost. */
+const MIN_STAGE_GAIN_G = 3;
+
+/** The candidates for one open group of a meal. */
+interface GroupOptions {
+  group: FoodGroup;
+  /** Foods that the week already has, least recently used first. */
+  used: Candidate[];
+  unused: Candidate[];
+  /** Foods that would break a repetition rule. */
+  repeated: Candidate[];
+}
+
+function listGroupOptions(
+  group: FoodGroup,
+  candidates: readonly Candidate[],
+  rules: DayRules,
+  usedKeys: readonly string[],
+): GroupOptions {
+  const options: GroupOptions = { group, used: [], unused: [], repeated: [] };
+  const dailyProtein =
+    rules.needsDailyProtein && candidates.find(({ key }) => key === DAILY_PROTEIN_ID);
+  if (dailyProtein) return { ...options, used: [dailyProtein] };
+
+  for (const candidate of candidates) {
+    if (rules.isRepetition(candidate)) options.repeated.push(candidate);
+    else if (usedKeys.includes(candidate.key)) options.used.push(candidate);
+    else options.unused.push(candidate);
+  }
+  options.used.sort((a, b) => usedKeys.indexOf(a.key) - usedKeys.indexOf(b.key));
+  return options;
+}
+
+/** Yields sets of combinations, from the most to the least desirable. */
+function* listStages(
+  draft: MealDraft,
+  usedKeys: readonly string[],
+): Generator<Iterable<Candidate[]>> {
+  const { meal, dayMeals, pool, storedCandidates, pairedCandidates } = draft;
+  const mealType = getMealType(meal, dayMeals);
+  const rules = createDayRules(meal, dayMeals);
+  const dishes = findSharedDishes(pairedCandidates);
+  const groupOptions = draft.openGroups.map((group) =>
+    listGroupOptions(group, pool.byMealType[mealType][group], rules, usedKeys),
+  );
+
+  function combineOptions(select: (options: GroupOptions) => Candidate[]): Iterable<Candidate[]> {
+    return listCombinations(groupOptions.map(select), dishes);
+  }
+
+  // The stored foods, completed if one is missing.
+  if (storedCandidates.length > 0) {
+    const missingLists = groupOptions
+      .filter(({ group }) => !storedCandidates.some(({ food }) => food.group === group))
+      .map(({ used, unused }) => [...used, ...unused]);
+    const storedDishes = findSharedDishes([...pairedCandidates, ...storedCandidates]);
+    const completions = [...listCombinations(missingLists, storedDishes)];
+    yield completions.map((candidates) => [...storedCandidates, ...candidates]);
+  }
+
+  // The week's foods, after new ones while the rotation has room.
+  yield combineOptions(({ group, used, unused }) => {
+    const hasRoom =
+      usedKeys.length < VARIETY_FOOD_COUNT && used.length < ROTATION_SIZE[mealType][group];
+    return hasRoom ? [...unused, ...used] : used;
+  });
+
+  // One new food, then any number.
+  for (const newGroup of ['carb', 'protein', 'fat'] as const) {
+    yield combineOptions(({ group, used, unused }) => (group === newGroup ? unused : used));
+  }
+  yield combineOptions(({ used, unused }) => [...used, ...unused]);
+
+  // A repeated protein.
+  yield combineOptions(({ group, used, unused, repeated }) =>
+    group === 'protein' ? repeated : [...used, ...unused],
+  );
+}
+
+/** Solves a meal for which the meal type has no combination, such as a snack swapped to cod. */
+function solveWithAnyFood(draft: MealDraft): MealSolution {
+  const candidateLists = draft.openGroups.map((group) => draft.pool.all[group]);
+  const combinations = listCombinations(candidateLists, findSharedDishes(draft.pairedCandidates));
+  const firstCandidates = candidateLists.flatMap((candidates) => candidates.slice(0, 1));
+  return findBestSolution(draft, combinations) ?? solveMeal(draft, firstCandidates);
+}
+
+/**
+ * Selects a food for each open group of `draft` and solves the grams. `usedKeys` holds the keys of
+ * the week's foods, least recently used first.
+ */
+export function selectFoods(draft: MealDraft, usedKeys: readonly string[]): Meal {
+  let best: MealSolution | undefined;
+  for (const combinations of listStages(draft, usedKeys)) {
+    const solution = findBestSolution(draft, combinations);
+    if (solution && isImprovement(solution, best, MIN_STAGE_GAIN_G)) best = solution;
+    if (best?.isOnTarget) break;
+  }
+  return applySolution(draft, best ?? solveWithAnyFood(draft));
+}
