@@ -1,3 +1,4 @@
+export * from './assistantContext';
 export * from './assistantRequest';
 export * from './chatMessage';
 export * from './receipt';
