@@ -1,26 +1,11 @@
 import { addDays } from '../calendar';
-import type { Meal, MealItem, PlanDay } from '../plan/planDay';
+import type { PlanDay } from '../plan/planDay';
 import { MONDAY } from './createProfile';
+import { CHICKEN_ID, createStapleMeal, RICE_ID } from './mealFixtures';
 
 const MEAL_TIMES = ['06:30', '10:00', '13:30', '17:00', '20:30'];
-
-function createItem(mealId: string, itemIndex: number, eaten: boolean): MealItem {
-  return {
-    id: `${mealId}-${itemIndex}`,
-    mealId,
-    foodId: 'chicken-and-rice',
-    name: 'Chicken and rice',
-    brand: null,
-    group: 'protein',
-    per100g: { kcal: 200, protein: 20, carb: 20, fat: 4 },
-    serving: null,
-    basisUnit: 'g',
-    preparationState: null,
-    grams: 100,
-    origin: 'generated',
-    eaten,
-  };
-}
+const ITEM_NUTRIENTS = { kcal: 200, protein: 20, carb: 20, fat: 4 };
+const DAY_TARGETS = { kcal: 2000, proteinG: 200, carbG: 200, fatG: 40 };
 
 /**
  * Returns the day `dayOffset` days after `MONDAY`, with five meals of two 200 kcal items each. The
@@ -28,25 +13,21 @@ function createItem(mealId: string, itemIndex: number, eaten: boolean): MealItem
  */
 export function createLoggedDay(dayOffset: number, eatenItemCount: number): PlanDay {
   const date = addDays(MONDAY, dayOffset);
-  const meals = MEAL_TIMES.map((time, index): Meal => {
-    const id = `${date}-${index}`;
-    return {
-      id,
-      date,
-      index,
-      time,
-      isAfterMidnight: false,
-      trainingRole: null,
-      skipped: false,
-      removedGroups: [],
-      proteinG: 40,
-      carbG: 40,
-      fatG: 8,
-      items: [2 * index, 2 * index + 1].map((itemIndex) =>
-        createItem(id, itemIndex, itemIndex < eatenItemCount),
-      ),
-    };
+  const meals = MEAL_TIMES.map((time, index) => {
+    const meal = createStapleMeal({ [CHICKEN_ID]: 100, [RICE_ID]: 100 }, { date, index, time });
+    const items = meal.items.map((item, itemIndex) => ({
+      ...item,
+      per100g: ITEM_NUTRIENTS,
+      eaten: index * meal.items.length + itemIndex < eatenItemCount,
+    }));
+    return { ...meal, items };
   });
-  const targets = { kcal: 2000, proteinG: 200, carbG: 200, fatG: 40 };
-  return { date, dayType: 'medium', ...targets, isBackfilled: false, meals, offPlanEntries: [] };
+  return {
+    date,
+    dayType: 'medium',
+    ...DAY_TARGETS,
+    isBackfilled: false,
+    meals,
+    offPlanEntries: [],
+  };
 }
