@@ -4,13 +4,28 @@ import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
-import { findStaple, FOOD_GROUPS, subtractMacros, sumNutrients, type Macros } from '../foods';
-import { toMacros, type Meal, type MealItem } from '../plan/planDay';
-import { roundGrams, solvePortions } from '../plan/solvePortions';
+import {
+  findStaple,
+  FOOD_GROUPS,
+  subtractMacros,
+  sumNutrients,
+  type FoodGroup,
+  type Macros,
+} from '../foods';
+import { GRAMS_RANGE, toMacros, type Meal, type MealItem } from '../plan/planDay';
+import { GRAMS_STEP, roundGrams, solvePortions } from '../plan/solvePortions';
 import { calculateMealGap } from './mealGap';
 import { MAX_PROPOSED_GRAMS } from './presetGrams';
 
+/** A large meal can need over 1,000 g of egg whites, and its protein takes priority. */
+const MAX_GROUP_GRAMS: Record<FoodGroup, number> = {
+  protein: GRAMS_RANGE.max,
+  carb: MAX_PROPOSED_GRAMS,
+  fat: MAX_PROPOSED_GRAMS,
+};
 const MAX_SIDE_KCAL_PER_100G = 50;
+/** A smaller reduction of the summed gaps is rounding noise. */
+const MIN_IMPROVEMENT_G = 2;
 
 export interface ItemChange {
   /** The item before the change. */
@@ -22,6 +37,11 @@ export interface ItemChange {
 export interface MealFit {
   meal: Meal;
   changes: ItemChange[];
+}
+
+interface FitOptions {
+  /** Whether an item that solves to 0 g stays, with `GRAMS_STEP` grams. */
+  keepsEveryItem?: boolean;
 }
 
 /** Returns whether `item` is a vegetable, a light sauce or a drink, and so not a macro source. */
@@ -41,21 +61,22 @@ function solveItemGrams(item: MealItem, items: readonly MealItem[], target: Macr
   });
   const gramRanges = mapValues(itemsByGroup, (groupItems) => ({
     min: 0,
-    max: Math.max(MAX_PROPOSED_GRAMS, ...groupItems.map(({ grams }) => grams)),
+    max: Math.max(...groupItems.flatMap(({ group, grams }) => [MAX_GROUP_GRAMS[group], grams])),
   }));
   const blendGrams = solvePortions(blendsPer100g, target, gramRanges)[item.group];
   return (blendGrams * item.grams) / sumBy(itemsByGroup[item.group], 'grams');
 }
 
 /** Returns the rounded grams of the adjustable items of `meal`, by item id. */
-function solveMealGrams(meal: Meal): Map<string, number> {
+function solveMealGrams(meal: Meal, minGrams: number): Map<string, number> {
   const [fixedItems, freeItems] = partition(meal.items, (item) => item.eaten || isSideItem(item));
   let target = subtractMacros(toMacros(meal), sumNutrients(fixedItems));
   const gramsByItemId = new Map<string, number>();
   // The most energy-dense item is rounded first, so that the others absorb its rounding error.
   const sortedItems = sortBy(freeItems, (item) => -item.per100g.kcal);
   for (const [index, item] of sortedItems.entries()) {
-    const grams = roundGrams(solveItemGrams(item, sortedItems.slice(index), target));
+    const exactGrams = solveItemGrams(item, sortedItems.slice(index), target);
+    const grams = Math.max(minGrams, roundGrams(exactGrams));
     gramsByItemId.set(item.id, grams);
     target = subtractMacros(target, sumNutrients([{ ...item, grams }]));
   }
@@ -71,8 +92,8 @@ function sumGapG(meal: Meal): number {
  * Re-solves the grams of `meal`. Eaten items and sides keep theirs, items of one group keep their
  * ratio, and an item that solves to 0 g is removed. A meal on target changes only to get closer.
  */
-export function fitMealToTarget(meal: Meal): MealFit {
-  const gramsByItemId = solveMealGrams(meal);
+export function fitMealToTarget(meal: Meal, { keepsEveryItem = false }: FitOptions = {}): MealFit {
+  const gramsByItemId = solveMealGrams(meal, keepsEveryItem ? GRAMS_STEP : 0);
   const solutions = meal.items.map((item) => ({
     item,
     grams: gramsByItemId.get(item.id) ?? item.grams,
@@ -80,7 +101,10 @@ export function fitMealToTarget(meal: Meal): MealFit {
   const items = solutions.flatMap(({ item, grams }) => (grams > 0 ? [{ ...item, grams }] : []));
   const fittedMeal = { ...meal, items };
 
-  if (calculateMealGap(meal).isOnTarget && sumGapG(fittedMeal) >= sumGapG(meal)) {
+  if (
+    calculateMealGap(meal).isOnTarget &&
+    sumGapG(meal) - sumGapG(fittedMeal) < MIN_IMPROVEMENT_G
+  ) {
     return { meal, changes: [] };
   }
   return { meal: fittedMeal, changes: solutions.filter(({ item, grams }) => grams !== item.grams) };

@@ -1,3 +1,4 @@
+export { calculateEatenGap, projectDay, type DayGap } from './dayGap';
 export * from './editItems';
 export * from './fitMeal';
 export {
@@ -15,4 +16,4 @@ export * from './offPlanEntries';
 export * from './presetGrams';
 export * from './rankStaples';
 export * from './rebalanceDay';
-export * from './stapleStates';
+export { isPreferredState, isSameFood } from './stapleStates';

@@ -1,7 +1,13 @@
 import maxBy from 'lodash/maxBy';
 
-import { FOOD_GROUPS, KCAL_PER_GRAM, type FoodGroup, type Macros } from '../foods/food';
-import { subtractMacros, sumNutrients, type Portion } from '../foods/nutrients';
+import {
+  FOOD_GROUPS,
+  KCAL_PER_GRAM,
+  type FoodGroup,
+  type Macros,
+  type Nutrients,
+} from '../foods/food';
+import { subtractMacros, sumNutrients } from '../foods/nutrients';
 import { toMacros, type MacroTargets, type Meal } from '../plan/planDay';
 
 /** The largest gap of a macro at which a meal or a day still counts as on target. */
@@ -40,8 +46,7 @@ function calculateMacroGap(unroundedTotalG: number, targetG: number): MacroGap {
   return { totalG, targetG, gapG: Math.abs(difference), status: getGapStatus(difference, 0) };
 }
 
-export function calculateTargetGap(portions: readonly Portion[], targets: MacroTargets): TargetGap {
-  const total = sumNutrients(portions);
+export function calculateTargetGap(total: Nutrients, targets: MacroTargets): TargetGap {
   const macros = {
     protein: calculateMacroGap(total.protein, targets.proteinG),
     carb: calculateMacroGap(total.carb, targets.carbG),
@@ -57,7 +62,7 @@ export function calculateTargetGap(portions: readonly Portion[], targets: MacroT
 }
 
 export function calculateMealGap(meal: Meal): TargetGap {
-  return calculateTargetGap(meal.items, meal);
+  return calculateTargetGap(sumNutrients(meal.items), meal);
 }
 
 /** Returns the unrounded targets of `meal` minus its items other than `excludedItemId`. */

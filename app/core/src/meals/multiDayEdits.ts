@@ -75,6 +75,7 @@ export function findCopyDestination(source: Meal, day: PlanDay): Meal | undefine
 export function copyMealToDays(source: Meal, days: readonly PlanDay[]): MultiDayEdit {
   const copiedMeals = days
     .flatMap((day) => findCopyDestination(source, day) ?? [])
-    .map((destination) => fitMealToTarget(copyItems(source, destination)).meal);
+    .map((destination) => copyItems(source, destination))
+    .map((meal) => fitMealToTarget(meal, { keepsEveryItem: true }).meal);
   return createMultiDayEdit(days, copiedMeals);
 }

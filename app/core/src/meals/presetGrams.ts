@@ -7,7 +7,7 @@ import { GRAMS_RANGE, type Meal } from '../plan/planDay';
 import { GRAMS_STEP, roundGrams } from '../plan/solvePortions';
 import { calculateMissingMacros, MACRO_TOLERANCE_G } from './mealGap';
 
-/** The most of one food that a preset or a fit proposes. */
+/** The most of one food that a preset proposes. */
 export const MAX_PROPOSED_GRAMS = 1000;
 const DEFAULT_SERVING_GRAMS = 100;
 

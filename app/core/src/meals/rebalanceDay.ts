@@ -1,49 +1,21 @@
 import sumBy from 'lodash/sumBy';
 
-import { calculateMacroKcal, subtractMacros, sumNutrients, type Portion } from '../foods/nutrients';
+import { calculateMacroKcal, subtractMacros, sumNutrients } from '../foods/nutrients';
 import { hasEatenItem, isMealPending } from '../intake/intake';
 import { toMacros, type MacroTargets, type Meal, type PlanDay } from '../plan/planDay';
 import type { Profile } from '../profile';
 import { calculateMealTimes, splitMealTargets } from '../targets';
+import { projectDay, sumProjectedNutrients, type DayGap } from './dayGap';
 import { fitMealToTarget, type MealFit } from './fitMeal';
-import { calculateTargetGap, getGapStatus, type GapStatus, type TargetGap } from './mealGap';
 import { replaceMeals } from './mealLookup';
 import { rebalanceTargets } from './rebalanceTargets';
-
-const KCAL_TOLERANCE_RATIO = 0.05;
-
-/** How a day ends if every pending item is eaten. */
-export interface DayProjection extends Pick<TargetGap, 'kcal' | 'macros'> {
-  /** The absolute difference of `kcal` and the day's target. */
-  gapKcal: number;
-  kcalStatus: GapStatus;
-  /** Whether the calories and every macro are within their tolerance. */
-  isOnTarget: boolean;
-}
 
 export interface DayRebalance {
   day: PlanDay;
   /** The meals whose grams change. If it is empty, there is no rebalance to offer. */
   mealFits: MealFit[];
-  before: DayProjection;
-  after: DayProjection;
-}
-
-function listProjectedPortions({ meals, offPlanEntries }: PlanDay): Portion[] {
-  const items = meals.flatMap((meal) => meal.items.filter((item) => item.eaten || !meal.skipped));
-  return [...items, ...offPlanEntries];
-}
-
-export function projectDay(day: PlanDay): DayProjection {
-  const { kcal, macros, isOnTarget } = calculateTargetGap(listProjectedPortions(day), day);
-  const kcalStatus = getGapStatus(kcal - day.kcal, day.kcal * KCAL_TOLERANCE_RATIO);
-  return {
-    kcal,
-    macros,
-    gapKcal: Math.abs(kcal - day.kcal),
-    kcalStatus,
-    isOnTarget: isOnTarget && kcalStatus === 'onTarget',
-  };
+  before: DayGap;
+  after: DayGap;
 }
 
 function sumUnattributedKcal(day: PlanDay): number {
@@ -88,13 +60,14 @@ export function rebalanceDay(day: PlanDay, profile: Profile): DayRebalance {
   for (const [index, meal] of adjustableMeals.entries()) {
     const remainingMeals = adjustableMeals.slice(index);
     const fixedMeals = rebalancedDay.meals.filter((other) => !remainingMeals.includes(other));
-    const fixedTotal = sumNutrients(listProjectedPortions({ ...day, meals: fixedMeals }));
+    const fixedTotal = sumProjectedNutrients({ ...day, meals: fixedMeals });
     const targets = rebalanceTargets(
       getPlannedTargets(meal),
       remainingMeals.map(getPlannedTargets),
       { macros: subtractMacros(toMacros(day), fixedTotal), unattributedKcal },
     );
-    const fit = fitMealToTarget({ ...meal, ...targets });
+    // A later rebalance can restore a reduced item, but not a removed one.
+    const fit = fitMealToTarget({ ...meal, ...targets }, { keepsEveryItem: true });
     if (fit.changes.length === 0) continue;
     mealFits.push(fit);
     rebalancedDay = replaceMeals(rebalancedDay, [fit.meal]);

@@ -1,5 +1,5 @@
 import { findStaple, type Staple } from '../foods';
-import { createMealItem, type Meal, type MealItem } from '../plan';
+import { createMealItem, type Meal, type MealItem, type PlanDay } from '../plan';
 import { MONDAY } from './createProfile';
 
 export const CHICKEN_ID = 'chicken-breast-cooked';
@@ -41,6 +41,32 @@ export function createStapleMeal(
 /** Returns chicken, rice and almonds, within 1 g of each default target. */
 export function createChickenMeal(overrides: Partial<Meal> = {}): Meal {
   return createStapleMeal({ [CHICKEN_ID]: 90, [RICE_ID]: 330, almonds: 5 }, overrides);
+}
+
+/** Returns a high day of the reference profile whose first `eatenMealCount` meals are eaten. */
+export function createChickenDay({ date = MONDAY, eatenMealCount = 0 } = {}): PlanDay {
+  const gramsByFoodId = { [CHICKEN_ID]: 95, [RICE_ID]: 215, almonds: 10 };
+  const targets = { proteinG: 37, carbG: 62, fatG: 9 };
+  const meals = ['06:30', '10:00', '13:30', '17:00', '20:30'].map((time, index) =>
+    index === 2
+      ? createChickenMeal({ date })
+      : createStapleMeal(gramsByFoodId, { date, index, time, ...targets }),
+  );
+  return {
+    date,
+    dayType: 'high',
+    kcal: 2496,
+    proteinG: 187,
+    carbG: 343,
+    fatG: 42,
+    isBackfilled: false,
+    meals: meals.map((meal) => (meal.index < eatenMealCount ? markEaten(meal) : meal)),
+    offPlanEntries: [],
+  };
+}
+
+export function updateMealAt(day: PlanDay, index: number, update: (meal: Meal) => Meal): PlanDay {
+  return { ...day, meals: day.meals.map((meal) => (meal.index === index ? update(meal) : meal)) };
 }
 
 export function getItemByFoodId(meal: Meal, foodId: string): MealItem {
