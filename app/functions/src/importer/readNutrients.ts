@@ -2,19 +2,27 @@ import type { Nutrients } from '@macrocycle/core';
 
 import { parseNumber, parseOptionalNumber, readArchiveCsv } from './readArchiveCsv';
 
+/** Sugar and fiber are parts of `carb`, and are 0 if USDA does not report them. */
+export interface UsdaNutrients extends Nutrients {
+  sugar: number;
+  fiber: number;
+}
+
 /** Each nutrient's ids by preference. The last is its nutrient number, which the survey uses. */
-const NUTRIENT_IDS: Record<keyof Nutrients, string[]> = {
+const NUTRIENT_IDS: Record<keyof UsdaNutrients, string[]> = {
   kcal: ['1008', '2048', '2047', '208'],
   protein: ['1003', '203'],
   carb: ['1005', '1050', '205'],
   fat: ['1004', '1085', '204'],
+  sugar: ['2000', '269'],
+  fiber: ['1079', '291'],
 };
 const ALL_NUTRIENT_IDS = Object.values(NUTRIENT_IDS).flat();
 
 /** One food's amounts, indexed like `ALL_NUTRIENT_IDS`. */
 type Amounts = (number | null)[];
 
-function selectAmount(amounts: Amounts, nutrient: keyof Nutrients): number | undefined {
+function selectAmount(amounts: Amounts, nutrient: keyof UsdaNutrients): number | undefined {
   return NUTRIENT_IDS[nutrient]
     .map((nutrientId) => amounts[ALL_NUTRIENT_IDS.indexOf(nutrientId)])
     .find((amount) => typeof amount === 'number');
@@ -27,7 +35,7 @@ function selectAmount(amounts: Amounts, nutrient: keyof Nutrients): number | und
 export async function readNutrients(
   archivePath: string,
   fdcIds: Iterable<number>,
-): Promise<Map<number, Nutrients>> {
+): Promise<Map<number, UsdaNutrients>> {
   const amountsByFdcId = new Map<number, Amounts>();
   for (const fdcId of fdcIds) amountsByFdcId.set(fdcId, []);
 
@@ -39,14 +47,16 @@ export async function readNutrients(
     if (amounts) amounts[index] = parseOptionalNumber(row, 'amount');
   });
 
-  const nutrientsByFdcId = new Map<number, Nutrients>();
+  const nutrientsByFdcId = new Map<number, UsdaNutrients>();
   for (const [fdcId, amounts] of amountsByFdcId) {
     const kcal = selectAmount(amounts, 'kcal');
     const protein = selectAmount(amounts, 'protein');
     const carb = selectAmount(amounts, 'carb');
     const fat = selectAmount(amounts, 'fat');
     if (kcal !== undefined && protein !== undefined && carb !== undefined && fat !== undefined) {
-      nutrientsByFdcId.set(fdcId, { kcal, protein, carb, fat });
+      const sugar = selectAmount(amounts, 'sugar') ?? 0;
+      const fiber = selectAmount(amounts, 'fiber') ?? 0;
+      nutrientsByFdcId.set(fdcId, { kcal, protein, carb, fat, sugar, fiber });
     }
   }
   return nutrientsByFdcId;

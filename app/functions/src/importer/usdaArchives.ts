@@ -1,7 +1,10 @@
 import { createWriteStream, existsSync } from 'node:fs';
 import { mkdir, readdir, rename } from 'node:fs/promises';
 import path from 'node:path';
+import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+
+import axios from 'axios';
 
 /** The datasets of unbranded foods. Of foods with one name, the earliest dataset's is listed. */
 export const GENERIC_DATASETS = ['survey', 'sr_legacy', 'foundation'] as const;
@@ -16,6 +19,7 @@ const RELEASE_DATES: Record<UsdaDataset, string> = {
 };
 const DOWNLOAD_BASE_URL = 'https://fdc.nal.usda.gov/fdc-datasets';
 const DOWNLOAD_DIRECTORY = '.cache/usda';
+const RESPONSE_TIMEOUT_MS = 60_000;
 const PROGRESS_INTERVAL_BYTES = 25e6;
 
 export type ProgressListener = (message: string) => void;
@@ -57,9 +61,11 @@ export async function downloadArchive(
   await mkdir(directory, { recursive: true });
   const partialPath = `${archivePath}.partial`;
   try {
-    const response = await fetch(url);
-    if (!response.ok || !response.body) throw new Error(`HTTP status ${response.status}`);
-    await pipeline(response.body, reportProgress, createWriteStream(partialPath));
+    const response = await axios.get<Readable>(url, {
+      responseType: 'stream',
+      timeout: RESPONSE_TIMEOUT_MS,
+    });
+    await pipeline(response.data, reportProgress, createWriteStream(partialPath));
   } catch (error) {
     throw new Error(
       `Cannot download ${url} (${String(error)}). Set USDA_DIRECTORY to use local archives.`,

@@ -1,1 +1,1 @@
-export {};
+export { foods } from '../../../../app/functions/src/foods';

@@ -1,0 +1,72 @@
+import Database from 'better-sqlite3';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { connectTestFirestore } from '../testing/connectTestFirestore';
+import { CATALOG_FORMAT_VERSION } from './catalogFormat';
+import { downloadCatalog, publishCatalog } from './catalogStore';
+
+let firestore: Firestore;
+
+beforeEach(() => {
+  firestore = connectTestFirestore();
+});
+
+afterEach(() => firestore.terminate());
+
+/** Random bytes do not compress, so `byteCount` determines the number of chunks. */
+function createImage(byteCount: number, formatVersion = CATALOG_FORMAT_VERSION) {
+  return new Database(':memory:')
+    .exec(`PRAGMA user_version = ${formatVersion}`)
+    .exec(`CREATE TABLE payload AS SELECT randomblob(${byteCount})`)
+    .serialize();
+}
+
+async function isCurrentCatalog(image: Buffer) {
+  return image.equals(await downloadCatalog(firestore));
+}
+
+test('round-trips an image that is larger than one document', async () => {
+  const image = createImage(1_500_000);
+
+  await publishCatalog(firestore, image);
+
+  expect(await isCurrentCatalog(image)).toBe(true);
+});
+
+test('keeps the catalog when the same image is published again', async () => {
+  const image = createImage(100);
+
+  await publishCatalog(firestore, image);
+  await publishCatalog(firestore, image);
+
+  expect(await isCurrentCatalog(image)).toBe(true);
+});
+
+test('keeps the previous catalog when a publish is interrupted', async () => {
+  const previousImage = createImage(100);
+  await publishCatalog(firestore, previousImage);
+
+  const publication = publishCatalog(firestore, createImage(1_500_000), () => {
+    throw new Error('interrupted');
+  });
+
+  await expect(publication).rejects.toThrow('interrupted');
+  expect(await isCurrentCatalog(previousImage)).toBe(true);
+});
+
+test('deletes the chunks of the previous catalog', async () => {
+  await publishCatalog(firestore, createImage(1_500_000));
+
+  await publishCatalog(firestore, createImage(100));
+
+  const { docs } = await firestore.collection('foodCatalog').get();
+  expect(docs.map(({ id }) => id)).toEqual([expect.stringMatching(/-0$/), 'manifest']);
+});
+
+test('refuses to publish an image of another format version', async () => {
+  await expect(publishCatalog(firestore, createImage(100, 99))).rejects.toThrow('version 99');
+});
+
+test('names the missing manifest if no catalog is published', async () => {
+  await expect(downloadCatalog(firestore)).rejects.toThrow('foodCatalog/manifest does not exist');
+});

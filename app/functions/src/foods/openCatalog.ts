@@ -1,0 +1,97 @@
+import {
+  FOOD_SEARCH_PAGE_SIZE,
+  normalizeBarcode,
+  tokenizeSearchText,
+  type Food,
+  type FoodSearchRequest,
+  type Nutrients,
+} from '@macrocycle/core';
+
+import { openCatalogDatabase } from './catalogFormat';
+import { buildMatchExpressions } from './matchExpressions';
+import { createSpeller } from './spellings';
+
+// These bound the work of one request. Later results and later tokens are ignored.
+const MAX_RESULT_COUNT = 1000;
+const MAX_TOKEN_COUNT = 12;
+
+const SELECT_FOODS = `
+  SELECT id, name, brand, food_group AS "group", staple, kcal, protein, carb, fat,
+    serving_description AS servingDescription, serving_grams AS servingGrams,
+    basis_unit AS basisUnit, preparation_state AS preparationState
+  FROM foods`;
+
+interface FoodRow extends Omit<Food, 'staple' | 'per100g' | 'serving'>, Nutrients {
+  staple: 0 | 1;
+  servingDescription: string | null;
+  servingGrams: number | null;
+}
+
+export interface Catalog {
+  /** Returns one page of foods, best match first. */
+  searchFoods(request: FoodSearchRequest): Food[];
+}
+
+function convertRowToFood(row: FoodRow): Food {
+  const { staple, kcal, protein, carb, fat, servingDescription, servingGrams, ...fields } = row;
+  return {
+    ...fields,
+    staple: staple === 1,
+    per100g: { kcal, protein, carb, fat },
+    serving:
+      servingGrams === null ? null : { description: servingDescription, grams: servingGrams },
+  };
+}
+
+export function openCatalog(image: Buffer): Catalog {
+  const database = openCatalogDatabase(image);
+  const selectByRank = database.prepare<[number], FoodRow>(`${SELECT_FOODS} WHERE static_rank = ?`);
+  const selectByBarcode = database.prepare<[string], FoodRow>(`${SELECT_FOODS} WHERE barcode = ?`);
+  const selectMatchingRanks = database
+    .prepare<[string, number], number>('SELECT rowid FROM food_index(?) ORDER BY rowid LIMIT ?')
+    .pluck();
+  const listSpellings = createSpeller(
+    database
+      .prepare<[], string>('SELECT term FROM vocabulary ORDER BY food_count DESC')
+      .pluck()
+      .all(),
+  );
+
+  function listExpressions({ q, ...filters }: FoodSearchRequest): string[] {
+    if (q === '') return [filters.group ? `tags:staple AND tags:${filters.group}` : 'tags:staple'];
+    const tokens = tokenizeSearchText(q).slice(0, MAX_TOKEN_COUNT);
+    if (tokens.length === 0) return [];
+    const { likely, unlikely } = listSpellings(tokens);
+    return [...buildMatchExpressions(likely, filters), ...buildMatchExpressions(unlikely, filters)];
+  }
+
+  /** Returns at least the first `count` matches, or all if there are fewer. */
+  function findRanks(request: FoodSearchRequest, count: number): number[] {
+    const ranks = new Set<number>();
+    for (const expression of new Set(listExpressions(request))) {
+      for (const rank of selectMatchingRanks.all(expression, count)) ranks.add(rank);
+      if (ranks.size >= count) break;
+    }
+    return [...ranks];
+  }
+
+  function findByBarcode(barcode: string, { group, staple }: FoodSearchRequest): Food[] {
+    return selectByBarcode
+      .all(barcode)
+      .map(convertRowToFood)
+      .filter((food) => (!group || food.group === group) && (!staple || food.staple));
+  }
+
+  return {
+    searchFoods(request) {
+      const start = request.offset ?? 0;
+      const end = Math.min(start + FOOD_SEARCH_PAGE_SIZE, MAX_RESULT_COUNT);
+      const barcode = normalizeBarcode(request.q);
+      if (barcode) return findByBarcode(barcode, request).slice(start, end);
+      return findRanks(request, end)
+        .slice(start, end)
+        .flatMap((rank) => selectByRank.all(rank))
+        .map(convertRowToFood);
+    },
+  };
+}

@@ -1,0 +1,96 @@
+import { tokenizeSearchText } from '@macrocycle/core';
+import capitalize from 'lodash/capitalize';
+import uniq from 'lodash/uniq';
+import upperFirst from 'lodash/upperFirst';
+
+const WORD = /\p{L}+(?:['’]\p{L}+)*/gu;
+const LOWER_CASE_WORD = /^(and|de|for|from|in|of|on|or|the|to|with|ct|fl|kg|lbs?|mg|ml|oz|pk)$/i;
+/** Listed acronyms, and up to three consonants that are not an abbreviated title. */
+const ACRONYM =
+  /^(BCAA|DHA|EVOO|GMO|IGA|IPA|IQF|USA?|USDA|(?!(DR|JR|MRS?|MT|ST)$)[^AEIOUY'’]{1,3})$/;
+const LEGAL_SUFFIXES =
+  /(,? (co|company|corp|corporation|inc|incorporated|l\.?l\.?c|l\.?p|ltd)\.?)+$/i;
+const PLACEHOLDER = /^(|n\/a|none|not a branded item|unknown|amount per serving)$/i;
+
+/** GS1 unit codes and other spellings of units in serving descriptions. */
+const UNIT_NAMES = new Map([
+  ['onz', 'oz'],
+  ['oza', 'fl oz'],
+  ['grm', 'g'],
+  ['gram', 'g'],
+  ['grams', 'g'],
+  ['mlt', 'ml'],
+]);
+
+function formatWord(word: string): string {
+  const isUpperCase = word.replace(/^Mc/, 'MC') === word.toUpperCase();
+  if (!isUpperCase) return word;
+  if (LOWER_CASE_WORD.test(word)) return word.toLowerCase();
+  if (ACRONYM.test(word)) return word;
+  return capitalize(word).replace(/(?<=^(Mc|O['’]))\p{L}{2,}/u, upperFirst);
+}
+
+/** Converts the upper-case words of `text` to title case, and keeps the others. */
+function formatCase(text: string): string {
+  return upperFirst(text.replace(WORD, formatWord).replace(/(?<=\d ?)G\b/g, 'g'));
+}
+
+function normalizeSpaces(text: string): string {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+}
+
+/** Spells a stylized "FA!RLIFE" as people type it. */
+function restoreLetters(text: string): string {
+  return text.replace(/(?<=[A-Z])!(?=[A-Z]{2})/g, 'I');
+}
+
+/** Splits at commas other than a thousands separator or a decimal comma. */
+export function splitSegments(text: string): string[] {
+  return text
+    .split(/(?<!\d),|,(?!\d)/)
+    .map(normalizeSpaces)
+    .filter((segment) => segment !== '');
+}
+
+/** Removes the survey's codes for "not further specified" and "not specified", and USDA's notes. */
+export function formatGenericName(description: string): string {
+  const text = description
+    .replace(/ ?\(Includes foods for USDA's Food Distribution Program\)/i, '')
+    .replace(/NS as to cooking method/, 'cooked');
+  const segments = splitSegments(text).filter((segment) => !/^(NFS|NS as to .*)$/.test(segment));
+  return formatCase(uniq(segments).join(', '));
+}
+
+/** Removes a leading segment that repeats `brand`, and segments that repeat earlier words. */
+export function formatBrandedName(description: string, brand: string | null): string {
+  const segments = splitSegments(restoreLetters(description));
+  if (segments.length > 1 && segments[0]?.toLowerCase() === brand?.toLowerCase()) segments.shift();
+
+  const keptSegments: string[] = [];
+  const earlierTokens: string[] = [];
+  for (const segment of segments) {
+    const tokens = tokenizeSearchText(segment);
+    if (tokens.some((token) => !earlierTokens.includes(token))) keptSegments.push(segment);
+    earlierTokens.push(...tokens);
+  }
+  return formatCase(keptSegments.join(', '));
+}
+
+export function formatBrand(text: string): string | null {
+  const brand = normalizeSpaces(restoreLetters(text));
+  return PLACEHOLDER.test(brand) ? null : formatCase(brand);
+}
+
+export function formatBrandOwner(text: string): string | null {
+  return formatBrand(normalizeSpaces(text).replace(LEGAL_SUFFIXES, '').replace(/ &$/, ''));
+}
+
+/** Returns the household measure in lower case, or null if `text` only repeats the metric amount. */
+export function formatServingDescription(text: string): string | null {
+  const description = normalizeSpaces(text.replace(/\|.*/, ''))
+    .toLowerCase()
+    .replace(WORD, (word) => UNIT_NAMES.get(word) ?? word)
+    .replace(/^[\d.]+ ?(g|ml)$| ?\([\d.]+ ?(g|ml)\)/, '')
+    .trim();
+  return PLACEHOLDER.test(description) || !/[a-z]/.test(description) ? null : description;
+}

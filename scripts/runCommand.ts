@@ -1,0 +1,7 @@
+/** Runs `command`. A rejection prints its message without a stack trace and exits with status 1. */
+export function runCommand(command: () => Promise<void>): void {
+  command().catch((error: unknown) => {
+    console.error(error instanceof Error ? error.message : error);
+    process.exit(1);
+  });
+}
