@@ -52,6 +52,7 @@ export const DISHES = [
   'nutButterSnack',
   'shake',
   'eggPlate',
+  'eggsAndPorridge',
   'plantScramble',
   'toast',
   'sandwich',

@@ -15,9 +15,13 @@ const MEAL_TYPES_BY_MEAL_COUNT: Record<number, MealType[]> = {
   7: ['breakfast', 'snack', 'main', 'main', 'snack', 'main', 'snack'],
 };
 
-/** Returns the type by position, not by clock time, so that a night shift starts with breakfast. */
+/**
+ * Returns the type by position, not by clock time, so that a night shift starts with breakfast.
+ * A training meal has too many carbs for a snack.
+ */
 export function getMealType(meal: Meal, dayMeals: readonly Meal[]): MealType {
-  return MEAL_TYPES_BY_MEAL_COUNT[dayMeals.length]?.[meal.index] ?? 'main';
+  const mealType = MEAL_TYPES_BY_MEAL_COUNT[dayMeals.length]?.[meal.index] ?? 'main';
+  return mealType === 'snack' && meal.trainingRole ? 'main' : mealType;
 }
 
 /** Returns whether `meal` has the staple `foodId` in either state. */
@@ -41,6 +45,8 @@ export interface DayRules {
   needsDailyProtein: boolean;
   /** Returns true for an adjacent meal's protein, a second powder and a second daily protein. */
   isRepetition: (candidate: Candidate) => boolean;
+  /** Returns true for a fruit or fish in its second meal, or any protein or carb in its third. */
+  isOverused: (candidate: Candidate) => boolean;
 }
 
 export function createDayRules(meal: Meal, dayMeals: readonly Meal[]): DayRules {
@@ -60,5 +66,11 @@ export function createDayRules(meal: Meal, dayMeals: readonly Meal[]): DayRules 
     return adjacentFoodIds.some((foodId) => foodId === food.id || foodId === food.counterpartId);
   }
 
-  return { needsDailyProtein, isRepetition };
+  function isOverused({ key, food }: Candidate): boolean {
+    if (food.group === 'fat') return false;
+    const maxMealCount = food.category === 'fruit' || food.category === 'fish' ? 1 : 2;
+    return otherMeals.filter((otherMeal) => hasStaple(otherMeal, key)).length >= maxMealCount;
+  }
+
+  return { needsDailyProtein, isRepetition, isOverused };
 }

@@ -12,11 +12,14 @@ import {
 } from './mealSolution';
 import type { Meal } from './planDay';
 
-/**
- * A week takes new foods for variety until it has this many. The rest of its 18 is reserved for
- * meals that the earlier foods cannot solve.
- */
+/** A week takes new foods for variety until it has this many. */
 const VARIETY_FOOD_COUNT = 15;
+
+/**
+ * It takes them for a closer match, or to avoid overusing a food, until it has this many. Beyond
+ * that, only a meal that would miss its target adds one, which keeps a week to about 18 foods.
+ */
+const OPTIONAL_FOOD_COUNT = 17;
 
 /** How many foods of each group a meal type rotates through. */
 const ROTATION_SIZE: Record<MealType, Record<FoodGroup, number>> = {
@@ -34,6 +37,8 @@ interface GroupOptions {
   /** Foods that the week already has, least recently used first. */
   used: Candidate[];
   unused: Candidate[];
+  /** Foods of the week that the day already has enough of. */
+  overused: Candidate[];
   /** Foods that would break a repetition rule. */
   repeated: Candidate[];
 }
@@ -44,18 +49,24 @@ function listGroupOptions(
   rules: DayRules,
   usedKeys: readonly string[],
 ): GroupOptions {
-  const options: GroupOptions = { group, used: [], unused: [], repeated: [] };
+  const options: GroupOptions = { group, used: [], unused: [], overused: [], repeated: [] };
   const dailyProtein =
     rules.needsDailyProtein && candidates.find(({ key }) => key === DAILY_PROTEIN_ID);
   if (dailyProtein) return { ...options, used: [dailyProtein] };
 
+  const avoidsOveruse = usedKeys.length < OPTIONAL_FOOD_COUNT;
   for (const candidate of candidates) {
     if (rules.isRepetition(candidate)) options.repeated.push(candidate);
-    else if (usedKeys.includes(candidate.key)) options.used.push(candidate);
-    else options.unused.push(candidate);
+    else if (!usedKeys.includes(candidate.key)) options.unused.push(candidate);
+    else if (avoidsOveruse && rules.isOverused(candidate)) options.overused.push(candidate);
+    else options.used.push(candidate);
   }
   options.used.sort((a, b) => usedKeys.indexOf(a.key) - usedKeys.indexOf(b.key));
   return options;
+}
+
+function listUnrepeated({ used, overused, unused }: GroupOptions): Candidate[] {
+  return [...used, ...overused, ...unused];
 }
 
 /** Yields sets of combinations, from the most to the least desirable. */
@@ -79,7 +90,7 @@ function* listStages(
   if (storedCandidates.length > 0) {
     const missingLists = groupOptions
       .filter(({ group }) => !storedCandidates.some(({ food }) => food.group === group))
-      .map(({ used, unused }) => [...used, ...unused]);
+      .map(listUnrepeated);
     const storedDishes = findSharedDishes([...pairedCandidates, ...storedCandidates]);
     const completions = [...listCombinations(missingLists, storedDishes)];
     yield completions.map((candidates) => [...storedCandidates, ...candidates]);
@@ -89,18 +100,22 @@ function* listStages(
   yield combineOptions(({ group, used, unused }) => {
     const hasRoom =
       usedKeys.length < VARIETY_FOOD_COUNT && used.length < ROTATION_SIZE[mealType][group];
-    return hasRoom ? [...unused, ...used] : used;
+    if (hasRoom) return [...unused, ...used];
+    // The proteins that low days chose can all be too fatty for a high day.
+    return group === 'protein' && usedKeys.length < OPTIONAL_FOOD_COUNT
+      ? [...used, ...unused]
+      : used;
   });
 
   // One new food, then any number.
   for (const newGroup of ['carb', 'protein', 'fat'] as const) {
     yield combineOptions(({ group, used, unused }) => (group === newGroup ? unused : used));
   }
-  yield combineOptions(({ used, unused }) => [...used, ...unused]);
+  yield combineOptions(listUnrepeated);
 
   // A repeated protein.
-  yield combineOptions(({ group, used, unused, repeated }) =>
-    group === 'protein' ? repeated : [...used, ...unused],
+  yield combineOptions((options) =>
+    options.group === 'protein' ? options.repeated : listUnrepeated(options),
   );
 }
 

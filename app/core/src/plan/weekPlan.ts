@@ -118,7 +118,7 @@ export function regenerateWeekPlan(input: RegenerationInput): PlanDay[] {
 
   const pool = createCandidatePool(profile.foodPreferences, weekStartDate, preferredFoodIds);
   const filledDays = isSelectionOutdated(scheduledDays, profile)
-    ? fillDays(scheduledDays.map(clearSelection), [], pool)
+    ? fillDays(scheduledDays.map(clearSelection), pastDays, pool)
     : fillDays(scheduledDays, storedDays, pool);
   return sortBy([...pastDays, ...filledDays], (day) => day.date);
 }
