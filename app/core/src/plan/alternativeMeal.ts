@@ -8,7 +8,7 @@ import { findSharedDishes, listCombinations } from './combinations';
 import { createDayRules, getMealType } from './dayRules';
 import { hashText } from './hashText';
 import { createMealDraft } from './mealDraft';
-import { applySolution, solveMeal } from './mealSolution';
+import { applySolution, findBestSolution } from './mealSolution';
 import type { Meal, PlanDay } from './planDay';
 
 export interface AlternativeMealInput {
@@ -69,9 +69,6 @@ export function generateAlternativeMeal(input: AlternativeMealInput): Meal | nul
     ],
   );
 
-  for (const candidates of orderedCombinations) {
-    const solution = solveMeal(draft, candidates);
-    if (solution.isOnTarget) return applySolution(draft, solution);
-  }
-  return null;
+  const solution = findBestSolution(draft, orderedCombinations);
+  return solution?.isOnTarget ? applySolution(draft, solution) : null;
 }

@@ -12,8 +12,8 @@ import {
 } from './mealSolution';
 import type { Meal } from './planDay';
 
-/** A week takes new foods for variety until it has this many. */
-const VARIETY_FOOD_COUNT = 15;
+/** A week takes new foods of a group for variety until it has this many foods in total. */
+const VARIETY_FOOD_COUNT: Record<FoodGroup, number> = { protein: 16, carb: 14, fat: 10 };
 
 /**
  * It takes them for a closer match, or to avoid overusing a food, until it has this many. Beyond
@@ -99,12 +99,11 @@ function* listStages(
   // The week's foods, after new ones while the rotation has room.
   yield combineOptions(({ group, used, unused }) => {
     const hasRoom =
-      usedKeys.length < VARIETY_FOOD_COUNT && used.length < ROTATION_SIZE[mealType][group];
+      usedKeys.length < VARIETY_FOOD_COUNT[group] && used.length < ROTATION_SIZE[mealType][group];
     if (hasRoom) return [...unused, ...used];
     // The proteins that low days chose can all be too fatty for a high day.
-    return group === 'protein' && usedKeys.length < OPTIONAL_FOOD_COUNT
-      ? [...used, ...unused]
-      : used;
+    const isMainProtein = mealType === 'main' && group === 'protein';
+    return isMainProtein && usedKeys.length < OPTIONAL_FOOD_COUNT ? [...used, ...unused] : used;
   });
 
   // One new food, then any number.
@@ -132,10 +131,13 @@ function solveWithAnyFood(draft: MealDraft): MealSolution {
  * the week's foods, least recently used first.
  */
 export function selectFoods(draft: MealDraft, usedKeys: readonly string[]): Meal {
+  // The foods beside the user's own choices change only if that puts the meal on target.
+  const hasUserItems = draft.swaps.length > 0 || draft.fixedItems.length > 0;
+  const minGainG = hasUserItems ? Infinity : MIN_STAGE_GAIN_G;
   let best: MealSolution | undefined;
   for (const combinations of listStages(draft, usedKeys)) {
     const solution = findBestSolution(draft, combinations);
-    if (solution && isImprovement(solution, best, MIN_STAGE_GAIN_G)) best = solution;
+    if (solution && isImprovement(solution, best, minGainG)) best = solution;
     if (best?.isOnTarget) break;
   }
   return applySolution(draft, best ?? solveWithAnyFood(draft));
