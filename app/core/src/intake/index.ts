@@ -1,1 +1,3 @@
+export * from './calorieBalance';
 export * from './intake';
+export * from './nextMeal';

@@ -25,3 +25,12 @@ export function isMealPending(meal: Meal): boolean {
 export function isDayTracked(day: PlanDay): boolean {
   return !day.isBackfilled || day.meals.some(hasEatenItem) || day.offPlanEntries.length > 0;
 }
+
+/** Sets `eaten` on the items with `itemIds`. Eating from a skipped meal ends the skip. */
+export function markItemsEaten(meal: Meal, itemIds: readonly string[], eaten: boolean): Meal {
+  return {
+    ...meal,
+    skipped: meal.skipped && !eaten,
+    items: meal.items.map((item) => (itemIds.includes(item.id) ? { ...item, eaten } : item)),
+  };
+}
