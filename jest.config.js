@@ -1,6 +1,7 @@
 const nodeProject = {
   testEnvironment: 'node',
-  transform: { '\\.ts$': '@swc/jest' },
+  transform: { '\\.m?[jt]s$': '@swc/jest' },
+  transformIgnorePatterns: ['/node_modules/(?!d3-)'],
 };
 
 const frontendProject = {
@@ -9,7 +10,16 @@ const frontendProject = {
 };
 
 /** Actions and repositories import no React Native, so they run once, in plain Node. */
-const DATA_LAYER_TESTS = '<rootDir>/src/{actions,db}/**/*.test.ts';
+const DATA_LAYER_TESTS = '/src/(actions|db)/.*\\.test\\.ts$';
+
+const UNTRANSPILED_PACKAGE_PREFIXES = [
+  '@?expo',
+  '@?react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'd3-',
+  'internmap',
+];
 
 module.exports = {
   // The first test of a screen suite also transforms the app when the cache is cold.
@@ -21,12 +31,21 @@ module.exports = {
       displayName: 'functions',
       testMatch: ['<rootDir>/{app,dev}/functions/**/*.test.ts'],
     },
-    { ...nodeProject, ...frontendProject, displayName: 'data', testMatch: [DATA_LAYER_TESTS] },
+    { ...nodeProject, ...frontendProject, displayName: 'data', testRegex: DATA_LAYER_TESTS },
     ...['ios', 'android'].map((platform) => ({
       ...frontendProject,
       displayName: platform,
       preset: `jest-expo/${platform}`,
-      testMatch: ['<rootDir>/**/*.test.{ts,tsx}', `!${DATA_LAYER_TESTS}`],
+      setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+      transform: {
+        '\\.mjs$': '@swc/jest',
+        '\\.[jt]sx?$': [
+          'babel-jest',
+          { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+        ],
+      },
+      transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`],
+      testPathIgnorePatterns: ['/node_modules/', DATA_LAYER_TESTS],
     })),
   ],
 };

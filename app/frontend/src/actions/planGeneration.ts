@@ -1,0 +1,72 @@
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getWeekEndDate,
+  getWeekStartDate,
+  regenerateWeekPlan,
+  type LocalDate,
+  type PlanDay,
+} from '@macrocycle/core';
+import difference from 'lodash/difference';
+
+import { readPlanDays, writePlanDays } from '@/db/plan';
+import { readPlanWeek, readPreviousPlanWeek, writePlanWeeks } from '@/db/planWeeks';
+import { readSettings } from '@/db/settings';
+import type { SqlConnection } from '@/db/sqlConnection';
+
+import { findActivePlan, getActivePlan, type ActionContext, type ActivePlan } from './action';
+
+function readWeekDays(connection: SqlConnection, weekStartDate: LocalDate): Promise<PlanDay[]> {
+  return readPlanDays(connection, weekStartDate, getWeekEndDate(weekStartDate));
+}
+
+/** Generates the week from `weekStartDate`, or regenerates it if it is stored. */
+export async function generateWeek(
+  context: ActionContext,
+  weekStartDate: LocalDate,
+): Promise<void> {
+  const { connection } = context;
+  const activePlan = await getActivePlan(context);
+  const { preferredFoodIds } = await readSettings(connection);
+  const storedDays = await readWeekDays(connection, weekStartDate);
+  const previousWeek = await readPreviousPlanWeek(connection, weekStartDate);
+  const previousWeekDays = previousWeek
+    ? await readWeekDays(connection, previousWeek.startDate)
+    : [];
+
+  const days = regenerateWeekPlan({
+    ...activePlan,
+    weekStartDate,
+    preferredFoodIds,
+    storedDays,
+    previousWeekDays,
+  });
+  await writePlanDays(connection, difference(days, storedDays));
+  await writePlanWeeks(connection, [
+    { startDate: weekStartDate, generationDate: activePlan.today },
+  ]);
+}
+
+/** Regenerates the stored plan from today onward. */
+export async function regeneratePlan(context: ActionContext): Promise<void> {
+  const { today } = await getActivePlan(context);
+  const weekStartDate = getWeekStartDate(today);
+  await generateWeek(context, weekStartDate);
+
+  const nextWeek = await readPlanWeek(context.connection, addDays(weekStartDate, DAYS_PER_WEEK));
+  if (nextWeek) await generateWeek(context, nextWeek.startDate);
+}
+
+/**
+ * Returns the active plan, after generating the current week unless that has been done since its
+ * Monday. Returns null before onboarding.
+ */
+export async function ensureCurrentWeek(context: ActionContext): Promise<ActivePlan | null> {
+  const activePlan = await findActivePlan(context);
+  if (!activePlan) return null;
+
+  const weekStartDate = getWeekStartDate(activePlan.today);
+  const week = await readPlanWeek(context.connection, weekStartDate);
+  if (!week || week.generationDate < weekStartDate) await generateWeek(context, weekStartDate);
+  return activePlan;
+}
