@@ -1,0 +1,32 @@
+import { convertGramsToOunces, type BasisUnit } from '@macrocycle/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Column, Figure, Text } from '@/components/ui';
+import { useFormatter } from '@/i18n/useFormatter';
+import { useActivePlan } from '@/queries/activePlan';
+
+interface FoodAmountProps {
+  grams: number;
+  basisUnit: BasisUnit;
+}
+
+/** The amount to weigh, with ounces under the grams for imperial users. */
+export function FoodAmount({ grams, basisUnit }: FoodAmountProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const { profile } = useActivePlan();
+  return (
+    <Column align="flex-end">
+      <Figure value={formatNumber(grams)} unit={t(`units.${basisUnit}`)} />
+      {profile.units === 'imperial' && basisUnit === 'g' && (
+        <Text variant="caption" color="textMuted">
+          {t('units.quantity', {
+            value: formatNumber(convertGramsToOunces(grams), 1),
+            unit: t('units.oz'),
+          })}
+        </Text>
+      )}
+    </Column>
+  );
+}

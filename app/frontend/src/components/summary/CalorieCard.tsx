@@ -1,0 +1,71 @@
+import {
+  calculateCalorieBalance,
+  FOOD_GROUPS,
+  sumEatenNutrients,
+  toMacros,
+  type PlanDay,
+} from '@macrocycle/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { DayTypeBadge, MacroBar } from '@/components/nutrition';
+import { Card, Column, Figure, ProgressRing, Row, Text, useTheme } from '@/components/ui';
+import { useFormatter } from '@/i18n/useFormatter';
+
+import { Countdown } from './Countdown';
+
+/** The ring's diameter as a share of the window width, beside the bars and above them. */
+const RING_WIDTH_SHARE = { row: 0.35, column: 0.55 };
+const MAX_PHONE_WIDTH = 430;
+
+export function CalorieCard({ day }: { day: PlanDay }): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const { isLargeText } = useTheme();
+  const { width } = useWindowDimensions();
+  const ringSize =
+    Math.min(width, MAX_PHONE_WIDTH) * RING_WIDTH_SHARE[isLargeText ? 'column' : 'row'];
+  const { status, eatenKcal, gapKcal } = calculateCalorieBalance(day);
+  const isOnTarget = status === 'onTarget';
+  const eaten = sumEatenNutrients(day);
+  const targets = toMacros(day);
+
+  return (
+    <Card>
+      <Row wrap justify="space-between">
+        <DayTypeBadge dayType={day.dayType} />
+        <Countdown />
+      </Row>
+      <Row gap={18} wrap={isLargeText} justify="center">
+        <ProgressRing
+          fraction={isOnTarget ? 1 : eatenKcal / day.kcal}
+          size={ringSize}
+          strokeWidth={12}
+          color={isOnTarget ? 'success' : 'accent'}
+        >
+          <Column accessible align="center" style={styles.ringLabel}>
+            <Figure
+              size={Math.min(42, ringSize * 0.3)}
+              value={formatNumber(isOnTarget ? eatenKcal : gapKcal)}
+            />
+            <Text variant="caption" color="textMuted" align="center" style={styles.ringCaption}>
+              {t(`summary.calorieStatus.${status}`)}
+            </Text>
+          </Column>
+        </ProgressRing>
+        <Column gap={12} fill={!isLargeText} style={isLargeText && styles.fullWidth}>
+          {FOOD_GROUPS.map((macro) => (
+            <MacroBar key={macro} macro={macro} totalG={eaten[macro]} targetG={targets[macro]} />
+          ))}
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  ringLabel: { maxWidth: '76%' },
+  ringCaption: { marginTop: -4 },
+  fullWidth: { width: '100%' },
+});

@@ -1,0 +1,61 @@
+import { calculateEnergyPlan, findNextMeal, type PlanDay } from '@macrocycle/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AssistantButton } from '@/components/assistant/AssistantButton';
+import { CheckInCard } from '@/components/checkIn/CheckInCard';
+import { GoalDateCard } from '@/components/goalResult/GoalDateCard';
+import { LatestInsights } from '@/components/insights/LatestInsights';
+import { SafetyLimitBanner } from '@/components/nutrition';
+import { ReminderOfferCard } from '@/components/reminders/ReminderOfferCard';
+import { QueryContent, Screen, TabHeader } from '@/components/ui';
+import { WeighInCard } from '@/components/weight/WeighInCard';
+import { useFormatter } from '@/i18n/useFormatter';
+import { useActivePlan } from '@/queries/activePlan';
+import { useCurrentTime } from '@/queries/currentTime';
+import { usePlanDay } from '@/queries/plan';
+
+import { CalorieCard } from './CalorieCard';
+import { DayCompleteCard } from './DayCompleteCard';
+import { NextMealCard } from './NextMealCard';
+
+function DayCards({ day }: { day: PlanDay }): ReactNode {
+  const { profile, weightKg } = useActivePlan();
+  const nextMeal = findNextMeal(day, useCurrentTime());
+  return (
+    <>
+      <CalorieCard day={day} />
+      <SafetyLimitBanner energyPlan={calculateEnergyPlan({ profile, weightKg, date: day.date })} />
+      {nextMeal ? (
+        <NextMealCard nextMeal={nextMeal} mealCount={day.meals.length} />
+      ) : (
+        <DayCompleteCard day={day} />
+      )}
+    </>
+  );
+}
+
+export function SummaryScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const { today } = useActivePlan();
+  const dayQuery = usePlanDay(today);
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title={t('tabs.summary')}
+          overline={formatDate(today, 'weekdayMonthDay')}
+          actions={<AssistantButton />}
+        />
+      }
+    >
+      <GoalDateCard />
+      <QueryContent query={dayQuery}>{(day) => day && <DayCards day={day} />}</QueryContent>
+      <CheckInCard />
+      <WeighInCard />
+      <LatestInsights />
+      <ReminderOfferCard />
+    </Screen>
+  );
+}

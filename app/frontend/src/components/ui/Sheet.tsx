@@ -1,0 +1,126 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SPACING } from '@/constants/layout';
+
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { useBackButton } from './useBackButton';
+
+export const IsInSheetContext = createContext(false);
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      accessibilityLabel={t('common.close')}
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  const { colors } = useTheme();
+  return <View style={[style, styles.background, { backgroundColor: colors.surface }]} />;
+}
+
+function Handle(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.handleIndicator, { backgroundColor: colors.border }]} />
+    </View>
+  );
+}
+
+interface SheetProps {
+  /** The heading and the accessible name. */
+  title: string;
+  /** Replaces the visible heading. */
+  header?: ReactNode;
+  /** Called on a swipe down, a backdrop press or the back button. The parent then unmounts the sheet. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet that is open while it is mounted. `children` render in a portal, outside the
+ * screen's navigation and form contexts.
+ */
+export function Sheet({ title, header, onClose, children }: SheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useBackButton(onClose);
+  useEffect(() => {
+    modalRef.current?.present();
+    return () => Keyboard.dismiss();
+  }, []);
+
+  function handleDismiss(): void {
+    // The modal also reports a dismissal when its exit animation ends after an unmount.
+    if (modalRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      // A content pan gesture would capture the touches of sliders and picker wheels.
+      enableContentPanningGesture={false}
+      topInset={insets.top}
+      maxDynamicContentSize={height - insets.top - SPACING.screen}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: insets.bottom + SPACING.card }]}
+        >
+          <IsInSheetContext value>
+            {header ?? (
+              <Text role="heading" variant="heading" size={20}>
+                {title}
+              </Text>
+            )}
+            {children}
+          </IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    pointerEvents: 'none',
+  },
+  handle: { alignItems: 'center', paddingTop: 10, paddingBottom: 16 },
+  handleIndicator: { width: 36, height: 5, borderRadius: RADIUS.pill },
+  content: { gap: SPACING.card, paddingHorizontal: SPACING.screen },
+});

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { Switch as NativeSwitch } from 'react-native';
+
+import { useTheme } from './theme';
+
+interface SwitchProps {
+  /** The accessible name. */
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function Switch({ label, value, onChange }: SwitchProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeSwitch
+      aria-label={label}
+      value={value}
+      onValueChange={onChange}
+      thumbColor={colors.controlThumb}
+      trackColor={{ false: colors.textMuted, true: colors.accent }}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { use, type ReactNode } from 'react';
+import {
+  TextInput as NativeTextInput,
+  StyleSheet,
+  type TextInputProps as NativeTextInputProps,
+} from 'react-native';
+
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
+
+import { IsInSheetContext } from './Sheet';
+import { useScaledFont, type FontProps } from './Text';
+import { useTheme } from './theme';
+
+export type TextInputProps = NativeTextInputProps & FontProps;
+
+/** A themed input without a frame. Inside a `Sheet`, it keeps the sheet above the keyboard. */
+export function TextInput({
+  variant,
+  size,
+  color,
+  style,
+  ...inputProps
+}: TextInputProps): ReactNode {
+  const { colors, colorScheme } = useTheme();
+  const font = useScaledFont({ variant, size, color });
+  // On iOS, lineHeight shifts single-line input text below the vertical center.
+  const { lineHeight, ...fontStyle } = font.style;
+  const Input = use(IsInSheetContext) ? BottomSheetTextInput : NativeTextInput;
+  return (
+    <Input
+      keyboardAppearance={colorScheme}
+      maxFontSizeMultiplier={font.maxFontSizeMultiplier}
+      placeholderTextColor={colors.textMuted}
+      cursorColor={colors.accentText}
+      style={[styles.input, fontStyle, style]}
+      {...inputProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

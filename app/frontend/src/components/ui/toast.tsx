@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/constants/layout';
+
+import { Row } from './Flex';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { Touchable } from './Touchable';
+
+const DURATION_MS = 3500;
+const DURATION_WITH_ACTION_MS = 7000;
+/** Clears the tab bar and a screen's footer button. */
+const BOTTOM_OFFSET = 78;
+
+interface ToastOptions {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** Shows a toast in place of the current one, and announces it to screen readers. */
+export function showToast(options: ToastOptions): void {
+  AccessibilityInfo.announceForAccessibility(options.message);
+  Toast.show({
+    props: options,
+    visibilityTime: options.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+  });
+}
+
+export function hideToast(): void {
+  Toast.hide();
+}
+
+function ToastView({ message, action }: ToastOptions): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Row gap={16} style={[styles.toast, { backgroundColor: colors.text }]}>
+      <Text color="background" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+        >
+          <Text variant="button" color="background" align="right">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  // A hidden toast would otherwise stay reachable by screen readers.
+  message: ({ isVisible, props }: ToastConfigParams<ToastOptions>) =>
+    isVisible && <ToastView {...props} />,
+};
+
+/** Renders the toasts of `showToast`. The root layout mounts it once. */
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  return (
+    <Toast
+      type="message"
+      position="bottom"
+      config={TOAST_CONFIG}
+      avoidKeyboard={false}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    alignSelf: 'stretch',
+    minHeight: CONTROL_HEIGHT,
+    marginHorizontal: SPACING.screen,
+    paddingHorizontal: SPACING.card,
+    borderRadius: RADIUS.control,
+  },
+  message: { flex: 1, paddingVertical: 10 },
+});

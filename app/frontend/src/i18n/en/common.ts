@@ -1,0 +1,18 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  chooseDate: 'Choose a date',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  labelWithValue: '{{label}}, {{value}}',
+  loadFailed: "This didn't load",
+  loadFailedHint: 'Your data is still on this phone.',
+  loading: 'Loading',
+  retry: 'Retry',
+  save: 'Save',
+  saveFailed: "That didn't save. Nothing was changed.",
+  separator: ' · ',
+  tryAgain: 'Try again',
+  undo: 'Undo',
+} as const;

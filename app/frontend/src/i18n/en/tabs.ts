@@ -1,0 +1,6 @@
+export const tabs = {
+  summary: 'Summary',
+  meals: 'Meals',
+  progress: 'Progress',
+  settings: 'Settings',
+} as const;

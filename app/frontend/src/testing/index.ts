@@ -1,0 +1,4 @@
+export * from './interactions';
+export * from './renderApp';
+export * from './testDatabase';
+export * from './testServices';
