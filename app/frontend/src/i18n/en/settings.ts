@@ -1,1 +1,3 @@
-export const settings = {} as const;
+export const settings = {
+  overline: 'Macrocycle',
+} as const;
