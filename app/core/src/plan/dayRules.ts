@@ -1,11 +1,13 @@
 import minBy from 'lodash/minBy';
 
-import { findStaple, type MealType } from '../foods';
+import { findStaple, type MealType, type StapleCategory } from '../foods';
 import type { Candidate } from './candidates';
 import type { Meal } from './planDay';
 
 /** The protein that every day has once, unless the user excludes it. */
 export const DAILY_PROTEIN_ID = 'chicken-breast-cooked';
+
+const ONCE_A_DAY_CATEGORIES: StapleCategory[] = ['bread', 'fish', 'fruit'];
 
 const MEAL_TYPES_BY_MEAL_COUNT: Record<number, MealType[]> = {
   3: ['breakfast', 'main', 'main'],
@@ -45,7 +47,7 @@ export interface DayRules {
   needsDailyProtein: boolean;
   /** Returns true for an adjacent meal's protein, a second powder and a second daily protein. */
   isRepetition: (candidate: Candidate) => boolean;
-  /** Returns true for a fruit or fish in its second meal, or any protein or carb in its third. */
+  /** Returns true for a once-a-day food in its second meal, or a protein or carb in its third. */
   isOverused: (candidate: Candidate) => boolean;
 }
 
@@ -68,7 +70,7 @@ export function createDayRules(meal: Meal, dayMeals: readonly Meal[]): DayRules 
 
   function isOverused({ key, food }: Candidate): boolean {
     if (food.group === 'fat') return false;
-    const maxMealCount = food.category === 'fruit' || food.category === 'fish' ? 1 : 2;
+    const maxMealCount = ONCE_A_DAY_CATEGORIES.includes(food.category) ? 1 : 2;
     return otherMeals.filter((otherMeal) => hasStaple(otherMeal, key)).length >= maxMealCount;
   }
 
