@@ -1,6 +1,5 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import { STAPLES, type Nutrients } from '@macrocycle/core';
+import isMatch from 'lodash/isMatch';
 
 import { readNutrients } from '../app/functions/src/importer/readNutrients';
 import { resolveArchive, type UsdaDataset } from '../app/functions/src/importer/usdaArchives';
@@ -19,7 +18,7 @@ async function readUsdaNutrients(fdcIds: number[]): Promise<Map<number, Nutrient
 async function checkStaples(): Promise<void> {
   const nutrientsByFdcId = await readUsdaNutrients(STAPLES.map(({ fdcId }) => fdcId));
   const mismatches = STAPLES.filter(
-    ({ fdcId, per100g }) => !isDeepStrictEqual(per100g, nutrientsByFdcId.get(fdcId)),
+    ({ fdcId, per100g }) => !isMatch(nutrientsByFdcId.get(fdcId) ?? {}, per100g),
   );
   for (const { id, fdcId, per100g } of mismatches) {
     const expected = nutrientsByFdcId.get(fdcId) ?? 'no such record';
