@@ -37,5 +37,6 @@ export function createMealItem({ meal, food, grams, origin }: MealItemInput): Me
   const usedIds = meal.items.map((item) => item.id);
   let id = baseId;
   for (let suffix = 2; usedIds.includes(id); suffix += 1) id = `${baseId}-${suffix}`;
-  return { ...createFoodEntry({ id, food, grams }), mealId: meal.id, eaten: false, origin };
+  const entry = createFoodEntry({ id, food, grams });
+  return Object.assign(entry, { mealId: meal.id, eaten: false, origin });
 }
