@@ -1,3 +1,4 @@
+import { createFoodEntry } from '../plan/mealItems';
 import {
   CHICKEN_ID,
   createChickenMeal,
@@ -8,7 +9,15 @@ import {
   RICE_ID,
   toGramsByFoodId,
 } from '../testing/mealFixtures';
-import { addItem, removeItem, setItemGrams, swapItem, switchItemState } from './editItems';
+import {
+  addItem,
+  removeItem,
+  setItemGrams,
+  setItemPortion,
+  stepGrams,
+  swapItem,
+  switchItemState,
+} from './editItems';
 
 const meal = createChickenMeal();
 const chickenItemId = getItemByFoodId(meal, CHICKEN_ID).id;
@@ -95,4 +104,25 @@ describe('switchItemState', () => {
 
     expect(toGramsByFoodId(switchItemState(dryMeal, id))).toEqual({ [RICE_ID]: 2000 });
   });
+});
+
+test('setItemPortion stores the state and the grams of the entry', () => {
+  const entry = createFoodEntry({
+    id: chickenItemId,
+    food: getStaple('chicken-breast-raw'),
+    grams: 150,
+  });
+
+  expect(setItemPortion(meal, entry).items[0]).toMatchObject({ ...entry, origin: 'generated' });
+});
+
+test.each([
+  [90, 1, 95],
+  [90, -1, 85],
+  [124, 1, 125],
+  [124, -1, 120],
+  [5, -1, 1],
+  [2000, 1, 2000],
+] as const)('stepGrams(%d, %d) is %d', (grams, direction, expectedGrams) => {
+  expect(stepGrams(grams, direction)).toBe(expectedGrams);
 });

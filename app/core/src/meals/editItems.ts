@@ -3,6 +3,7 @@ import union from 'lodash/union';
 import { convertToCounterpartGrams, findCounterpart, type Food } from '../foods';
 import { createFoodEntry, createMealItem } from '../plan/mealItems';
 import { foodEntrySchema, type FoodEntry, type Meal, type MealItem } from '../plan/planDay';
+import { GRAMS_STEP } from '../plan/solvePortions';
 import { getMealItem } from './mealLookup';
 import { calculatePresetGrams, toValidGrams } from './presetGrams';
 
@@ -73,4 +74,16 @@ export function convertEntryToCounterpart(entry: FoodEntry): FoodEntry {
 export function switchItemState(meal: Meal, itemId: string): Meal {
   const item = getMealItem(meal, itemId);
   return replaceItem(meal, itemId, { ...item, ...convertEntryToCounterpart(item) });
+}
+
+/** Gives the item with the id of `entry` the raw or cooked state and the grams of `entry`. */
+export function setItemPortion(meal: Meal, { id, foodId, grams }: FoodEntry): Meal {
+  const isSameState = getMealItem(meal, id).foodId === foodId;
+  return setItemGrams(isSameState ? meal : switchItemState(meal, id), id, grams);
+}
+
+/** Returns the next multiple of `GRAMS_STEP` above or below `grams`, within `GRAMS_RANGE`. */
+export function stepGrams(grams: number, direction: 1 | -1): number {
+  const roundStepCount = direction > 0 ? Math.floor : Math.ceil;
+  return toValidGrams((roundStepCount(grams / GRAMS_STEP) + direction) * GRAMS_STEP);
 }

@@ -1,1 +1,19 @@
-export const gramsSheet = {} as const;
+export const gramsSheet = {
+  title: 'Amount of {{name}}',
+  amountLabel: { g: 'Grams', ml: 'Milliliters' },
+  amountHint: 'Tap the number to type',
+  amountError: 'Enter a whole number from {{min}} to {{max}} {{unit}}.',
+  decrease: 'Less',
+  increase: 'More',
+  sliderLabel: 'Amount',
+  stateLabel: 'Weighed',
+  state: { raw: 'Raw', dry: 'Dry', cooked: 'Cooked' },
+  servings_one: '{{quantity}} serving',
+  servings_other: '{{quantity}} servings',
+  servingsOfSize: '{{servings}} of {{size}}',
+  servingsLabel: 'Servings',
+  halfServing: '½',
+  calories: 'Calories',
+  matchTarget: 'Match target',
+  gap: { onTarget: 'spot on', short: '{{grams}} g short', over: '{{grams}} g over' },
+} as const;
