@@ -1,1 +1,4 @@
-export const mealDetail = {} as const;
+export const mealDetail = {
+  swapped: 'Swapped to {{name}}, {{amount}}',
+  added: 'Added {{name}}, {{amount}}',
+} as const;
