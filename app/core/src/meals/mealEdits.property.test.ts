@@ -11,6 +11,7 @@ import { calculateMissingMacros } from './mealGap';
 import { getMeal } from './mealLookup';
 import { setMealSkipped } from './mealSchedule';
 import { createQuickAddEntry, quickAddSchema, upsertOffPlanEntry } from './offPlanEntries';
+import { isSideStaple } from './presetGrams';
 import { rebalanceDay } from './rebalanceDay';
 
 const RUN_PARAMETERS = { seed: 1, numRuns: 100 };
@@ -58,7 +59,7 @@ test.each(FOOD_GROUPS)(
         const missingG = calculateMissingMacros(meal, item.id)[group];
         fc.pre(missingG > 0);
 
-        const gaps = STAPLES.filter((staple) => staple.group === group)
+        const gaps = STAPLES.filter((staple) => staple.group === group && !isSideStaple(staple.id))
           .filter((staple) => sumNutrients([{ ...staple, grams: 1000 }])[group] >= missingG)
           .map((staple) => calculateMissingMacros(swapItem(meal, item.id, staple), null)[group]);
 

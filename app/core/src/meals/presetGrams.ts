@@ -3,7 +3,8 @@ import maxBy from 'lodash/maxBy';
 
 import { FOOD_GROUPS, type Food, type FoodGroup } from '../foods/food';
 import { sumNutrients } from '../foods/nutrients';
-import { GRAMS_RANGE, type Meal } from '../plan/planDay';
+import { findStaple } from '../foods/stapleCatalog';
+import { GRAMS_RANGE, type FoodEntry, type Meal } from '../plan/planDay';
 import { GRAMS_STEP, roundGrams } from '../plan/solvePortions';
 import { calculateMissingMacros, MACRO_TOLERANCE_G } from './mealGap';
 
@@ -28,9 +29,26 @@ export interface FoodPreview<FoodType extends Food = Food> {
   shortfallG: number | null;
 }
 
+function calculateUnroundedNeedG({ meal, itemId }: MealSlot, macro: FoodGroup): number {
+  const missingG = calculateMissingMacros(meal, itemId)[macro];
+  // Next to another source of the macro, a gap within the tolerance is only a rounding residual.
+  const hasOtherSource = meal.items.some((item) => item.id !== itemId && item.group === macro);
+  return missingG > (hasOtherSource ? MACRO_TOLERANCE_G : 0) ? missingG : 0;
+}
+
 /** Returns the whole grams of `macro` that a food in `slot` has to supply. */
-export function calculateNeededMacroG({ meal, itemId }: MealSlot, macro: FoodGroup): number {
-  return Math.max(0, Math.round(calculateMissingMacros(meal, itemId)[macro]));
+export function calculateNeededMacroG(slot: MealSlot, macro: FoodGroup): number {
+  return Math.round(calculateUnroundedNeedG(slot, macro));
+}
+
+/**
+ * Returns whether `foodId` is a vegetable or a condiment, which is eaten by the serving. A
+ * condiment that plans use as a meal's fat source, such as pesto, is sized like any other source.
+ */
+export function isSideStaple(foodId: string): boolean {
+  const staple = findStaple(foodId);
+  if (!staple || staple.selection) return false;
+  return staple.category === 'vegetable' || staple.category === 'condiment';
 }
 
 /** Returns the nearest whole number in `GRAMS_RANGE`. */
@@ -45,18 +63,13 @@ export function getServingGrams({ serving }: Pick<Food, 'serving'>): number {
 
 /**
  * Returns the grams of `food` that supply what the other items leave of its macro. Returns null
- * if nothing is missing or more than `MAX_PROPOSED_GRAMS` would be needed.
+ * if nothing is missing, if `food` is a side, or if more than `MAX_PROPOSED_GRAMS` would be needed.
  */
-export function calculateMatchingGrams(
-  { meal, itemId }: MealSlot,
-  { group, per100g }: Pick<Food, 'group' | 'per100g'>,
-): number | null {
-  const missingG = calculateMissingMacros(meal, itemId)[group];
-  // Next to another source of the macro, a gap within the tolerance is only a rounding residual.
-  const hasOtherSource = meal.items.some((item) => item.id !== itemId && item.group === group);
-  if (missingG <= (hasOtherSource ? MACRO_TOLERANCE_G : 0)) return null;
+export function calculateMatchingGrams(slot: MealSlot, food: Food | FoodEntry): number | null {
+  const neededG = calculateUnroundedNeedG(slot, food.group);
+  if (neededG === 0 || isSideStaple('foodId' in food ? food.foodId : food.id)) return null;
 
-  const grams = (missingG * 100) / per100g[group];
+  const grams = (neededG * 100) / food.per100g[food.group];
   return grams > MAX_PROPOSED_GRAMS ? null : Math.max(GRAMS_STEP, roundGrams(grams));
 }
 

@@ -1,6 +1,7 @@
 import clamp from 'lodash/clamp';
 import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
+import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
@@ -34,7 +35,9 @@ const OTHER_CATEGORY_COST = 0.2;
 /** The selection weight from which a food counts as common. */
 const COMMON_FOOD_WEIGHT = 2;
 /** The largest usual portion of a staple without a portion range. */
-const MAX_SERVING_COUNT = 2.5;
+const MAX_USUAL_PORTION = { servingCount: 2.5, grams: 400 };
+/** The multiple of its largest usual portion above which a staple is not suggested. */
+const MAX_PORTION_RATIO = 1.6;
 
 export interface StapleRankingOptions {
   /** Null ranks every group. */
@@ -73,11 +76,27 @@ function getMaxUsualGrams(staple: Staple): number {
   if (counterpart?.selection) {
     return convertToCounterpartGrams(counterpart.id, counterpart.selection.portionRange.max);
   }
-  return staple.selection?.portionRange.max ?? staple.serving.grams * MAX_SERVING_COUNT;
+  if (staple.selection) return staple.selection.portionRange.max;
+  return Math.min(staple.serving.grams * MAX_USUAL_PORTION.servingCount, MAX_USUAL_PORTION.grams);
 }
 
-function calculatePortionCost({ food, grams }: FoodPreview<Staple>): number {
-  return Math.max(0, grams / getMaxUsualGrams(food) - 1) * DOUBLE_PORTION_COST;
+/** Returns the preset grams as a multiple of the largest usual portion, and at least 1. */
+function calculatePortionRatio({ food, grams }: FoodPreview<Staple>): number {
+  return Math.max(1, grams / getMaxUsualGrams(food));
+}
+
+/** In a very large meal every portion is oversized, so the limit scales with the smallest ratio. */
+function omitOversizedPortions(previews: readonly FoodPreview<Staple>[]): FoodPreview<Staple>[] {
+  return FOOD_GROUPS.flatMap((group) => {
+    const groupPreviews = previews.filter(({ food }) => food.group === group);
+    const sufficientPreviews = groupPreviews.filter(({ shortfallG }) => shortfallG === null);
+    const maxRatio = MAX_PORTION_RATIO * (min(sufficientPreviews.map(calculatePortionRatio)) ?? 1);
+    return groupPreviews.filter((preview) => calculatePortionRatio(preview) <= maxRatio);
+  });
+}
+
+function calculatePortionCost(preview: FoodPreview<Staple>): number {
+  return (calculatePortionRatio(preview) - 1) * DOUBLE_PORTION_COST;
 }
 
 function calculateMacroCost({ food, grams }: FoodPreview, missing: Macros): number {
@@ -93,7 +112,7 @@ function calculateRarityCost(staple: Staple): number {
   return Math.max(0, 1 - weight / COMMON_FOOD_WEIGHT) * RARE_FOOD_COST;
 }
 
-/** Returns the allowed staples for `slot`, one state of each, best fit first. */
+/** Returns the allowed staples with a realistic portion in `slot`, one state of each, best first. */
 export function rankStaples(
   slot: MealSlot,
   { group, foodPreferences, preferredFoodIds }: StapleRankingOptions,
@@ -116,7 +135,7 @@ export function rankStaples(
   ).map((staple) => previewFood(slot, staple));
 
   return sortBy(
-    previews,
+    omitOversizedPortions(previews),
     (preview) =>
       calculateMacroCost(preview, missing) +
       calculatePortionCost(preview) +
