@@ -7,6 +7,9 @@ export {
   type FoodLabel,
   type FoodLabelErrorCode,
 } from './foodLabel';
+export { appendCatalogFoods, type FoodFilters } from './foodLists';
+export * from './foodWarning';
 export { createLocalFoodIndex, type LocalFoodIndex } from './localFoodIndex';
 export * from './localSearch';
 export * from './savedFood';
+export * from './suggestions';

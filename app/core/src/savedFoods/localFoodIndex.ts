@@ -1,8 +1,8 @@
 import sortBy from 'lodash/sortBy';
 
-import { findStaple, STAPLES, type Food, type PreparationState, type Staple } from '../foods';
-import { findSelection } from '../meals/stapleStates';
+import { findStaple, type Food, type PreparationState, type Staple } from '../foods';
 import { tokenizeSearchText } from '../search';
+import { STAPLES_BY_POPULARITY } from './foodLists';
 import type { SavedFood } from './savedFood';
 
 /** Each `Text` field is a list of tokens with a space before and after every one. */
@@ -50,11 +50,10 @@ function createEntry(food: Staple | SavedFood): LocalFoodEntry {
 
 /** Indexes the staples and `savedFoods`. Build it when `savedFoods` changes, not for each query. */
 export function createLocalFoodIndex(savedFoods: readonly SavedFood[]): LocalFoodIndex {
-  const staples = sortBy(STAPLES, (staple) => -(findSelection(staple)?.weight ?? 0));
   // The catalog also returns staples, so the cache can hold copies of them.
   const otherFoods = sortBy(
     savedFoods.filter(({ id }) => !findStaple(id)),
     [({ brand }) => brand !== null, ({ name }) => name.length],
   );
-  return [...staples, ...otherFoods].map(createEntry);
+  return [...STAPLES_BY_POPULARITY, ...otherFoods].map(createEntry);
 }

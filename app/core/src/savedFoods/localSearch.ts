@@ -1,7 +1,8 @@
 import { MAX_FOOD_QUERY_LENGTH } from '../api/foods';
-import { findStaple, type Food, type FoodGroup } from '../foods';
+import { findStaple, type Food } from '../foods';
 import { isPreferredState } from '../meals/stapleStates';
 import { normalizeBarcode, tokenizeSearchText } from '../search';
+import { matchesFilters, type FoodFilters } from './foodLists';
 import type { LocalFoodEntry, LocalFoodIndex } from './localFoodIndex';
 
 const MAX_RESULT_COUNT = 50;
@@ -10,9 +11,7 @@ const MATCH_RANK = { wholeName: 0, nameWords: 1, namePrefix: 2, otherText: 3 };
 /** Added to the rank of a cached catalog food, which follows every staple and custom food. */
 const CACHED_RANK_OFFSET = 4;
 
-export interface LocalSearchOptions {
-  group?: FoodGroup | null;
-  staplesOnly?: boolean;
+export interface LocalSearchOptions extends Partial<FoodFilters> {
   /** For staples with two states, the ids of the states in which the user weighs them. */
   preferredFoodIds?: readonly string[];
 }
@@ -75,11 +74,11 @@ export function searchLocalFoods(
   { group = null, staplesOnly = false, preferredFoodIds = [] }: LocalSearchOptions = {},
 ): Food[] {
   const query = parseQuery(text.trim().slice(0, MAX_FOOD_QUERY_LENGTH));
+  const filters = { group, staplesOnly };
   const foodsByRank: Food[][] = [];
   for (const entry of index) {
     const { food } = entry;
-    if ((group !== null && food.group !== group) || (staplesOnly && !food.staple)) continue;
-    if (!isMatch(entry, query)) continue;
+    if (!matchesFilters(food, filters) || !isMatch(entry, query)) continue;
     const rank = rankMatch(entry, query) + (entry.isCached ? CACHED_RANK_OFFSET : 0);
     (foodsByRank[rank] ??= []).push(food);
   }

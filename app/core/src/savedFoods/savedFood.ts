@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { foodSchema } from '../foods/food';
+import { foodSchema, type Food } from '../foods/food';
 
 /** The number of catalog foods that the device caches. */
 export const MAX_CACHED_FOODS = 2000;
@@ -13,3 +13,7 @@ export const savedFoodSchema = foodSchema.extend({
   cachedAt: z.iso.datetime({ offset: true }),
 });
 export type SavedFood = z.infer<typeof savedFoodSchema>;
+
+export function isCustomFood(food: Food | SavedFood): boolean {
+  return 'source' in food && food.source === 'custom';
+}
