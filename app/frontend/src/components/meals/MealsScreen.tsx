@@ -2,6 +2,7 @@ import { findNextMeal, isDayTracked, type LocalDate, type PlanDay } from '@macro
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LogFoodButton } from '@/components/offPlan/LogFoodButton';
 import { Banner, QueryContent, Screen, TabHeader } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 import { useActivePlan } from '@/queries/activePlan';
@@ -50,7 +51,11 @@ function DaySelection({ initialDate }: { initialDate: LocalDate }): ReactNode {
     <Screen
       header={
         <>
-          <TabHeader title={t('tabs.meals')} overline={overline} />
+          <TabHeader
+            title={t('tabs.meals')}
+            overline={overline}
+            actions={<LogFoodButton date={selectedDate} disabled={selectedDate > initialDate} />}
+          />
           <DateStrip
             days={weekQuery.data ?? []}
             selectedDate={selectedDate}

@@ -7,6 +7,7 @@ import { CheckInCard } from '@/components/checkIn/CheckInCard';
 import { GoalDateCard } from '@/components/goalResult/GoalDateCard';
 import { LatestInsights } from '@/components/insights/LatestInsights';
 import { SafetyLimitBanner } from '@/components/nutrition';
+import { LogFoodButton } from '@/components/offPlan/LogFoodButton';
 import { ReminderOfferCard } from '@/components/reminders/ReminderOfferCard';
 import { QueryContent, Screen, TabHeader } from '@/components/ui';
 import { WeighInCard } from '@/components/weight/WeighInCard';
@@ -46,7 +47,12 @@ export function SummaryScreen(): ReactNode {
         <TabHeader
           title={t('tabs.summary')}
           overline={formatDate(today, 'weekdayMonthDay')}
-          actions={<AssistantButton />}
+          actions={
+            <>
+              <LogFoodButton date={today} />
+              <AssistantButton />
+            </>
+          }
         />
       }
     >

@@ -1,0 +1,134 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  createQuickAddEntry,
+  FOOD_GROUPS,
+  QUICK_ADD_KCAL_RANGE,
+  QUICK_ADD_MACRO_RANGE,
+  type FoodEntry,
+  type Nutrients,
+  type QuickAddErrorCode,
+} from '@macrocycle/core';
+import { useState, type ReactNode } from 'react';
+import { useController, useForm, useFormState, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  Button,
+  Column,
+  NumberField,
+  Row,
+  Sheet,
+  Text,
+  TextField,
+  useTheme,
+} from '@/components/ui';
+import { useFormatter } from '@/i18n/useFormatter';
+import { useServices } from '@/services/services';
+
+import {
+  EMPTY_FORM_VALUES,
+  quickAddFormSchema,
+  toFormValues,
+  type QuickAddFormOutput,
+  type QuickAddFormValues,
+} from './quickAddForm';
+
+const MAX_NAME_LENGTH = 60;
+
+interface NutrientFieldProps {
+  control: Control<QuickAddFormValues, unknown, QuickAddFormOutput>;
+  nutrient: keyof Nutrients;
+}
+
+function NutrientField({ control, nutrient }: NutrientFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const { field, fieldState } = useController({ control, name: `nutrients.${nutrient}` });
+  const isKcal = nutrient === 'kcal';
+  const { min, max } = isKcal ? QUICK_ADD_KCAL_RANGE : QUICK_ADD_MACRO_RANGE;
+  const errorCode = fieldState.error?.message as QuickAddErrorCode | undefined;
+  return (
+    <NumberField
+      label={isKcal ? t('offPlan.quickAdd.calories') : t(`nutrition.macro.${nutrient}`)}
+      unit={t(isKcal ? 'units.kcal' : 'units.g')}
+      inputMode={isKcal ? 'numeric' : 'decimal'}
+      size={isKcal ? 32 : undefined}
+      autoFocus={isKcal}
+      value={field.value}
+      onChangeText={field.onChange}
+      error={
+        errorCode &&
+        t(`offPlan.quickAdd.error.${errorCode}`, { min: formatNumber(min), max: formatNumber(max) })
+      }
+    />
+  );
+}
+
+interface QuickAddFormSheetProps {
+  /** The quick-add to edit. Omitted for a new one. */
+  entry?: FoodEntry;
+  onSave: (entry: FoodEntry) => void;
+  onClose: () => void;
+}
+
+export function QuickAddFormSheet({ entry, onSave, onClose }: QuickAddFormSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const { nativeControls } = useServices();
+  // One id per sheet makes a double tap save the same entry twice.
+  const [id] = useState(() => entry?.id ?? new Date().toISOString());
+  const [presentationCount, setPresentationCount] = useState(1);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(quickAddFormSchema),
+    defaultValues: entry ? toFormValues(entry) : EMPTY_FORM_VALUES,
+  });
+  const { isDirty } = useFormState({ control });
+  const { field: nameField } = useController({ control, name: 'name' });
+  const title = t('offPlan.quickAdd.title');
+
+  function saveEntry({ name, nutrients }: QuickAddFormOutput): void {
+    onSave(createQuickAddEntry(nutrients, { id, name: name || title }));
+  }
+
+  async function confirmDiscard(): Promise<void> {
+    const request = t('offPlan.quickAdd.discard', { returnObjects: true });
+    if (await nativeControls.requestConfirmation(request)) onClose();
+    // A dismissed sheet opens again only when it is remounted.
+    else setPresentationCount((count) => count + 1);
+  }
+
+  return (
+    <Sheet key={presentationCount} title={title} onClose={isDirty ? confirmDiscard : onClose}>
+      <NutrientField control={control} nutrient="kcal" />
+      <Column gap={6}>
+        <Row gap={10} wrap={isLargeText} align="flex-start">
+          {FOOD_GROUPS.map((macro) => (
+            <Column key={macro} fill={!isLargeText} style={isLargeText && styles.fullWidth}>
+              <NutrientField control={control} nutrient={macro} />
+            </Column>
+          ))}
+        </Row>
+        <Text variant="caption" color="textMuted">
+          {t('offPlan.quickAdd.macrosHint')}
+        </Text>
+      </Column>
+      <TextField
+        label={t('offPlan.quickAdd.name')}
+        placeholder={t('offPlan.quickAdd.namePlaceholder')}
+        maxLength={MAX_NAME_LENGTH}
+        returnKeyType="done"
+        value={nameField.value}
+        onChangeText={nameField.onChange}
+      />
+      <Button
+        label={t(entry ? 'common.save' : 'offPlan.quickAdd.log')}
+        onPress={() => void handleSubmit(saveEntry)()}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  fullWidth: { width: '100%' },
+});
