@@ -1,8 +1,8 @@
-import { mkdir, rename, writeFile } from 'node:fs/promises';
-import path from 'node:path';
+import { Readable } from 'node:stream';
 
 import { STAPLES } from '@macrocycle/core';
 
+import { writeFileAtomically } from '../app/functions/src/foods/writeFileAtomically';
 import { buildCatalogImage, CATALOG_PATH } from '../app/functions/src/importer/buildCatalogImage';
 import { importFoods } from '../app/functions/src/importer/importFoods';
 import { resolveArchive } from '../app/functions/src/importer/usdaArchives';
@@ -17,9 +17,6 @@ runCommand(async () => {
 
   console.log('Ranking and indexing');
   const image = buildCatalogImage(STAPLES, importedFoods);
-  const partialPath = `${CATALOG_PATH}.partial`;
-  await mkdir(path.dirname(CATALOG_PATH), { recursive: true });
-  await writeFile(partialPath, image);
-  await rename(partialPath, CATALOG_PATH);
+  await writeFileAtomically(CATALOG_PATH, Readable.from(image));
   console.log(`Wrote ${CATALOG_PATH} (${Math.round(image.length / 1e6)} MB)`);
 });

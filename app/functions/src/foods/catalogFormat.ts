@@ -3,6 +3,18 @@ import Database from 'better-sqlite3';
 /** Increment on any change to `CATALOG_SCHEMA` or to how text becomes index terms. */
 export const CATALOG_FORMAT_VERSION = 1;
 
+export const FOOD_KINDS = ['staple', 'generic', 'branded'] as const;
+export type FoodKind = (typeof FOOD_KINDS)[number];
+
+/** Each kind has its own index, so that most searches never read the large branded one. */
+const INDEX_SCHEMAS = FOOD_KINDS.map(
+  (kind) => `
+    CREATE VIRTUAL TABLE ${kind}_index USING fts5(
+      words, aliases, details, names, heads, food_group,
+      content='', columnsize=0, detail=column, tokenize='ascii', prefix='1 2'
+    );`,
+);
+
 export const CATALOG_SCHEMA = `
   CREATE TABLE foods (
     static_rank INTEGER PRIMARY KEY,
@@ -22,21 +34,16 @@ export const CATALOG_SCHEMA = `
     barcode INTEGER UNIQUE
   ) STRICT;
 
-  CREATE VIRTUAL TABLE food_index USING fts5(
-    words, aliases, details, names, heads, tags,
-    content='', columnsize=0, detail=column, tokenize='ascii', prefix='1 2 3'
-  );
-
   CREATE TABLE vocabulary (term TEXT NOT NULL, food_count INTEGER NOT NULL) STRICT;
+
+  ${INDEX_SCHEMAS.join('')}
 `;
 
-export type FoodKind = 'staple' | 'generic' | 'branded';
-
-/** The terms in each column of `food_index`, whose rowid is the food's `static_rank`. */
+/** A food's terms in the columns of its index, whose rowid is the food's `static_rank`. */
 export interface IndexTerms {
-  /** Tokens of the name and brand. */
+  /** Tokens of the name. */
   words: string[];
-  /** Tokens of a staple's other names. */
+  /** Tokens of a staple's other names, or of a product's brand. */
   aliases: string[];
   /** Tokens of a staple's USDA name or a brand's owner. They count only beside one of `heads`. */
   details: string[];
@@ -44,8 +51,6 @@ export interface IndexTerms {
   names: string[];
   /** Phrase terms of what the food is ("Milk" in "Milk, whole"), or of its brand. */
   heads: string[];
-  /** The food's kind and group. */
-  tags: string[];
 }
 
 /** Returns the single index term that stands for the phrase `tokens`. */
@@ -53,9 +58,9 @@ export function createPhraseTerm(tokens: readonly string[]): string {
   return tokens.join('');
 }
 
-/** Copies the SQLite file `image` into memory. Throws unless it has this code's format version. */
-export function openCatalogDatabase(image: Buffer): Database.Database {
-  const database = new Database(image, { readonly: true });
+/** Opens a catalog from its path or its bytes. Throws unless it has this code's format version. */
+export function openCatalogDatabase(source: string | Buffer): Database.Database {
+  const database = new Database(source, { readonly: true });
   const formatVersion = database.pragma('user_version', { simple: true });
   if (formatVersion !== CATALOG_FORMAT_VERSION) {
     database.close();

@@ -1,14 +1,19 @@
+import { readdirSync, readFileSync } from 'node:fs';
+
 import Database from 'better-sqlite3';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { connectTestFirestore } from '../testing/connectTestFirestore';
+import { createTemporaryDirectory } from '../testing/temporaryDirectory';
 import { CATALOG_FORMAT_VERSION } from './catalogFormat';
 import { downloadCatalog, publishCatalog } from './catalogStore';
 
 let firestore: Firestore;
+let directory: string;
 
 beforeEach(() => {
   firestore = connectTestFirestore();
+  directory = createTemporaryDirectory();
 });
 
 afterEach(() => firestore.terminate());
@@ -22,7 +27,7 @@ function createImage(byteCount: number, formatVersion = CATALOG_FORMAT_VERSION) 
 }
 
 async function isCurrentCatalog(image: Buffer) {
-  return image.equals(await downloadCatalog(firestore));
+  return image.equals(readFileSync(await downloadCatalog(firestore, directory)));
 }
 
 test('round-trips an image that is larger than one document', async () => {
@@ -67,6 +72,27 @@ test('refuses to publish an image of another format version', async () => {
   await expect(publishCatalog(firestore, createImage(100, 99))).rejects.toThrow('version 99');
 });
 
+test('downloads a new version beside an earlier download', async () => {
+  await publishCatalog(firestore, createImage(100));
+  await downloadCatalog(firestore, directory);
+  const newImage = createImage(100);
+
+  await publishCatalog(firestore, newImage);
+
+  expect(await isCurrentCatalog(newImage)).toBe(true);
+});
+
+test('leaves no file behind if a chunk is missing', async () => {
+  await publishCatalog(firestore, createImage(100));
+  const manifest = await firestore.doc('foodCatalog/manifest').get();
+  await firestore.doc(`foodCatalog/${manifest.get('version')}-0`).delete();
+
+  await expect(downloadCatalog(firestore, directory)).rejects.toThrow('-0 does not exist');
+  expect(readdirSync(directory)).toEqual([]);
+});
+
 test('names the missing manifest if no catalog is published', async () => {
-  await expect(downloadCatalog(firestore)).rejects.toThrow('foodCatalog/manifest does not exist');
+  await expect(downloadCatalog(firestore, directory)).rejects.toThrow(
+    'foodCatalog/manifest does not exist',
+  );
 });

@@ -1,21 +1,27 @@
 import { createHash } from 'node:crypto';
-import { gunzipSync, gzipSync } from 'node:zlib';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { Readable } from 'node:stream';
+import { createGunzip, gzipSync } from 'node:zlib';
 
 import type { Firestore } from 'firebase-admin/firestore';
+import chunk from 'lodash/chunk';
 import { z } from 'zod';
 
 import { openCatalogDatabase } from './catalogFormat';
+import { writeFileAtomically } from './writeFileAtomically';
 
 const COLLECTION_ID = 'foodCatalog';
 const MANIFEST_ID = 'manifest';
 /** Firestore limits a document to 1 MiB. */
 const CHUNK_BYTE_COUNT = 1_000_000;
+/** More concurrent reads leave more memory resident. */
+const CONCURRENT_READ_COUNT = 4;
 
 const manifestSchema = z.object({
   /** The SHA-256 hash of the compressed catalog. */
   version: z.string(),
   chunkCount: z.int().positive(),
-  imageByteCount: z.int().positive(),
 });
 type Manifest = z.infer<typeof manifestSchema>;
 
@@ -42,7 +48,6 @@ export async function publishCatalog(
   const manifest: Manifest = {
     version: createHash('sha256').update(compressed).digest('hex'),
     chunkCount: Math.ceil(compressed.length / CHUNK_BYTE_COUNT),
-    imageByteCount: image.length,
   };
 
   const chunkIds = listChunkIds(manifest);
@@ -58,8 +63,11 @@ export async function publishCatalog(
   await Promise.all(docs.filter(({ id }) => !currentIds.has(id)).map(({ ref }) => ref.delete()));
 }
 
-/** Returns the SQLite file of the current catalog. */
-export async function downloadCatalog(firestore: Firestore): Promise<Buffer> {
+/**
+ * Saves the SQLite file of the current catalog in `directory`, unless that version is already
+ * there, and returns its path.
+ */
+export async function downloadCatalog(firestore: Firestore, directory: string): Promise<string> {
   const collection = firestore.collection(COLLECTION_ID);
 
   async function readDocument<Data>(documentId: string, schema: z.ZodType<Data>): Promise<Data> {
@@ -70,12 +78,18 @@ export async function downloadCatalog(firestore: Firestore): Promise<Buffer> {
     return schema.parse(snapshot.data());
   }
 
+  async function* readChunks(chunkIds: string[]): AsyncIterable<Buffer> {
+    for (const batchIds of chunk(chunkIds, CONCURRENT_READ_COUNT)) {
+      const batch = await Promise.all(batchIds.map((id) => readDocument(id, chunkSchema)));
+      yield* batch.map(({ bytes }) => bytes);
+    }
+  }
+
   const manifest = await readDocument(MANIFEST_ID, manifestSchema);
-  const chunks = await Promise.all(
-    listChunkIds(manifest).map((chunkId) => readDocument(chunkId, chunkSchema)),
-  );
-  // One output buffer that fits the image avoids a second copy of it.
-  return gunzipSync(Buffer.concat(chunks.map(({ bytes }) => bytes)), {
-    chunkSize: manifest.imageByteCount + 1,
-  });
+  const filePath = path.join(directory, `macrocycle-catalog-${manifest.version}.sqlite`);
+  if (!existsSync(filePath)) {
+    const compressed = Readable.from(readChunks(listChunkIds(manifest)));
+    await writeFileAtomically(filePath, compressed, createGunzip({ chunkSize: CHUNK_BYTE_COUNT }));
+  }
+  return filePath;
 }

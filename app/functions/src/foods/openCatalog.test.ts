@@ -41,6 +41,8 @@ describe('matching', () => {
     ['an omitted letter', 'chiken wing', 'Chicken, wing, roasted'],
     ['a replaced letter', 'avacado', 'Avocado'],
     ['transposed letters', 'slamon', 'Salmon'],
+    ['two typos in a long word', 'colliflower', 'Cauliflower'],
+    ['a wrong first letter', 'xucchini', 'Zucchini'],
     ['a typo before a final y', 'turky breast', 'Turkey breast'],
     ['joined brand words', 'ironpeak shake', 'Protein Shake, Strawberry'],
     ['joined food words', 'peanutbutter', 'Peanut butter'],
@@ -48,6 +50,7 @@ describe('matching', () => {
     ['a regional name', 'courgette', 'Zucchini'],
     ["a staple's alias", 'evoo', 'Olive oil'],
     ["words of a staple's USDA name", 'boneless chicken breast', 'Chicken breast'],
+    ['a word that no food has', 'chicken breast 200g', 'Chicken breast'],
     ["a brand's owner", 'summit iron peak shake', 'Protein Shake, Strawberry'],
   ])('finds a food despite %s', (_variation, query, expectedName) => {
     expect(searchNames(query)[0]).toBe(expectedName);
@@ -90,6 +93,12 @@ describe('ranking', () => {
 
   test('lists the products of a named brand before generic foods', () => {
     expect(searchNames('golden acre rice')).toEqual(['Jasmine Rice', 'Cereals, Golden Acre, rice']);
+  });
+
+  test('lists a product whose name matches before one whose brand partly matches', () => {
+    const firstProduct = catalog.searchFoods({ q: 'golden' }).find(({ brand }) => brand !== null);
+
+    expect(firstProduct?.name).toBe('Golden Honey Mustard Dipping Sauce');
   });
 
   test('lists identical products once', () => {

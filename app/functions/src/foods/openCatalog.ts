@@ -6,9 +6,10 @@ import {
   type FoodSearchRequest,
   type Nutrients,
 } from '@macrocycle/core';
+import memoize from 'lodash/memoize';
 
-import { openCatalogDatabase } from './catalogFormat';
-import { buildMatchExpressions } from './matchExpressions';
+import { openCatalogDatabase, type FoodKind } from './catalogFormat';
+import { buildIndexQueries, buildStapleListQuery, type IndexQuery } from './indexQueries';
 import { createSpeller } from './spellings';
 
 // These bound the work of one request. Later results and later tokens are ignored.
@@ -43,13 +44,17 @@ function convertRowToFood(row: FoodRow): Food {
   };
 }
 
-export function openCatalog(image: Buffer): Catalog {
-  const database = openCatalogDatabase(image);
+export function openCatalog(source: string | Buffer): Catalog {
+  const database = openCatalogDatabase(source);
   const selectByRank = database.prepare<[number], FoodRow>(`${SELECT_FOODS} WHERE static_rank = ?`);
   const selectByBarcode = database.prepare<[string], FoodRow>(`${SELECT_FOODS} WHERE barcode = ?`);
-  const selectMatchingRanks = database
-    .prepare<[string, number], number>('SELECT rowid FROM food_index(?) ORDER BY rowid LIMIT ?')
-    .pluck();
+  const prepareRankSelect = memoize((kind: FoodKind) =>
+    database
+      .prepare<[string, number], number>(
+        `SELECT rowid FROM ${kind}_index(?) ORDER BY rowid LIMIT ?`,
+      )
+      .pluck(),
+  );
   const listSpellings = createSpeller(
     database
       .prepare<[], string>('SELECT term FROM vocabulary ORDER BY food_count DESC')
@@ -57,22 +62,31 @@ export function openCatalog(image: Buffer): Catalog {
       .all(),
   );
 
-  function listExpressions({ q, ...filters }: FoodSearchRequest): string[] {
-    if (q === '') return [filters.group ? `tags:staple AND tags:${filters.group}` : 'tags:staple'];
-    const tokens = tokenizeSearchText(q).slice(0, MAX_TOKEN_COUNT);
-    if (tokens.length === 0) return [];
-    const { likely, unlikely } = listSpellings(tokens);
-    return [...buildMatchExpressions(likely, filters), ...buildMatchExpressions(unlikely, filters)];
-  }
-
-  /** Returns at least the first `count` matches, or all if there are fewer. */
-  function findRanks(request: FoodSearchRequest, count: number): number[] {
+  /** Returns at least the first `count` distinct matches, or all if there are fewer. */
+  function runIndexQueries(queries: IndexQuery[], count: number): number[] {
     const ranks = new Set<number>();
-    for (const expression of new Set(listExpressions(request))) {
-      for (const rank of selectMatchingRanks.all(expression, count)) ranks.add(rank);
+    for (const { kind, expression } of queries) {
+      for (const rank of prepareRankSelect(kind).all(expression, count)) ranks.add(rank);
       if (ranks.size >= count) break;
     }
     return [...ranks];
+  }
+
+  function findRanks(request: FoodSearchRequest, count: number): number[] {
+    if (request.q === '') return runIndexQueries([buildStapleListQuery(request)], count);
+    const tokens = tokenizeSearchText(request.q).slice(0, MAX_TOKEN_COUNT);
+    if (tokens.length === 0) return [];
+
+    const { likely, unlikely, shortened } = listSpellings(tokens);
+    const attempts = [
+      [...buildIndexQueries(likely, request), ...buildIndexQueries(unlikely, request)],
+      ...shortened.map((spelling) => buildIndexQueries([spelling], request)),
+    ];
+    for (const queries of attempts) {
+      const ranks = runIndexQueries(queries, count);
+      if (ranks.length > 0) return ranks;
+    }
+    return [];
   }
 
   function findByBarcode(barcode: string, { group, staple }: FoodSearchRequest): Food[] {

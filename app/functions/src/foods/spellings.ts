@@ -1,17 +1,30 @@
 import { tokenizeSearchText } from '@macrocycle/core';
 import { distance } from 'fastest-levenshtein';
+import differenceBy from 'lodash/differenceBy';
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
 
 import { createPhraseTerm } from './catalogFormat';
 
+const DIGIT = /\d/;
 /** Shorter words are one edit away from too many others. */
 const MIN_CORRECTED_LENGTH = 4;
+/** A shorter word with another first letter is a word of its own: "near" is not "pear". */
+const MIN_LENGTH_FOR_INITIAL_TYPO = 5;
+const MIN_LENGTH_FOR_TWO_TYPOS = 8;
 const MIN_SPLIT_LENGTH = 3;
+/** One word alone would match foods unrelated to the query. */
+const MIN_SHORTENED_TOKEN_COUNT = 2;
+const MAX_SHORTENED_SPELLING_COUNT = 3;
 
 /** Token lists that a query may mean, each list's most literal first. */
 export interface Spellings {
   likely: string[][];
   /** Corrections of a last word that may merely be incomplete. Their results come last. */
   unlikely: string[][];
+  /** The query without one of its words, least telling first. For a query that matches nothing. */
+  shortened: string[][];
 }
 
 function sortLetters(word: string): string {
@@ -21,25 +34,24 @@ function sortLetters(word: string): string {
 /** Returns whether one inserted, omitted, replaced or displaced letter explains `typed`. */
 function isTypoOf(typed: string, term: string): boolean {
   if (Math.abs(typed.length - term.length) > 1) return false;
-  // A short word with another first letter is a word of its own: "near" is not "pear".
-  if (typed.length === MIN_CORRECTED_LENGTH && typed[0] !== term[0]) return false;
   const editCount = distance(typed, term);
   return editCount === 1 || (editCount === 2 && sortLetters(typed) === sortLetters(term));
+}
+
+function correctOneTypo(token: string, terms: string[]): string | undefined {
+  // Stemming turns "turky" into "turki", which is two edits from "turkey".
+  const variants = uniq([token, token.replace(/i$/, 'y')]);
+  return terms.find((term) => variants.some((variant) => isTypoOf(variant, term)));
+}
+
+function correctTwoTypos(token: string, terms: string[]): string | undefined {
+  if (token.length < MIN_LENGTH_FOR_TWO_TYPOS) return undefined;
+  return terms.find((term) => distance(token, term) === 2);
 }
 
 /** Returns a function that lists the spellings of a query. `vocabulary` is most frequent first. */
 export function createSpeller(vocabulary: string[]): (tokens: string[]) => Spellings {
   const knownTerms = new Set(vocabulary);
-
-  function correctTypo(token: string): string[] | undefined {
-    // Stemming turns "turky" into "turki", which is two edits from "turkey".
-    const unstemmed = token.replace(/i$/, 'y');
-    const term = vocabulary.find(
-      (candidate) =>
-        isTypoOf(token, candidate) || (unstemmed !== token && isTypoOf(unstemmed, candidate)),
-    );
-    return term ? [term] : undefined;
-  }
 
   function splitCompound(token: string): string[] | undefined {
     for (let index = MIN_SPLIT_LENGTH; index <= token.length - MIN_SPLIT_LENGTH; index += 1) {
@@ -50,10 +62,16 @@ export function createSpeller(vocabulary: string[]): (tokens: string[]) => Spell
   }
 
   function correctToken(token: string): string[] {
-    if (token.length < MIN_CORRECTED_LENGTH || knownTerms.has(token) || /\d/.test(token)) {
+    if (token.length < MIN_CORRECTED_LENGTH || knownTerms.has(token) || DIGIT.test(token)) {
       return [token];
     }
-    return correctTypo(token) ?? splitCompound(token) ?? [token];
+    const termsWithInitial = vocabulary.filter((term) => term[0] === token[0]);
+    const correction =
+      correctOneTypo(token, termsWithInitial) ??
+      splitCompound(token) ??
+      correctTwoTypos(token, termsWithInitial) ??
+      correctOneTypo(token, token.length >= MIN_LENGTH_FOR_INITIAL_TYPO ? vocabulary : []);
+    return [correction ?? token].flat();
   }
 
   function joinCompounds(tokens: string[]): string[][] {
@@ -67,14 +85,24 @@ export function createSpeller(vocabulary: string[]): (tokens: string[]) => Spell
     return !knownTerms.has(token) && vocabulary.some((term) => term.startsWith(token));
   }
 
+  /** Omits quantities and unknown tokens first, then the most frequent. */
+  function omitEachToken(tokens: string[]): string[][] {
+    return sortBy(tokens, (token) => (DIGIT.test(token) ? -1 : vocabulary.indexOf(token)))
+      .slice(0, MAX_SHORTENED_SPELLING_COUNT)
+      .map((omittedToken) => tokens.filter((token) => token !== omittedToken))
+      .filter(({ length }) => length >= MIN_SHORTENED_TOKEN_COUNT);
+  }
+
   return (tokens) => {
     const corrections = tokens.map(correctToken);
     const likelyCorrections = tokens.slice(-1).some(isIncomplete)
       ? corrections.with(-1, tokens.slice(-1))
       : corrections;
+    const likely = uniqBy([tokens, ...joinCompounds(tokens), likelyCorrections.flat()], String);
     return {
-      likely: [tokens, ...joinCompounds(tokens), likelyCorrections.flat()],
-      unlikely: [corrections.flat()],
+      likely,
+      unlikely: differenceBy([corrections.flat()], likely, String),
+      shortened: omitEachToken(likelyCorrections.flat()),
     };
   };
 }

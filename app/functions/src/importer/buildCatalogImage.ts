@@ -1,8 +1,13 @@
 import type { Staple } from '@macrocycle/core';
 import Database from 'better-sqlite3';
 
-import { CATALOG_FORMAT_VERSION, CATALOG_SCHEMA } from '../foods/catalogFormat';
-import { countTerms, createCatalogEntries, type CatalogEntry } from './catalogEntries';
+import {
+  CATALOG_FORMAT_VERSION,
+  CATALOG_SCHEMA,
+  FOOD_KINDS,
+  type FoodKind,
+} from '../foods/catalogFormat';
+import { countWords, createCatalogEntries, type CatalogEntry } from './catalogEntries';
 import type { ImportedFoods } from './importFoods';
 
 export const CATALOG_PATH = '.cache/catalog.sqlite';
@@ -33,30 +38,32 @@ function getDuplicateKey({ food, kind }: CatalogEntry): string {
 }
 
 /** Indexes the first of each set of duplicates. The others are found only by their barcode. */
-function insertIndexTerms(database: Database.Database, entries: CatalogEntry[]): void {
+function insertIndexTerms(
+  database: Database.Database,
+  entries: CatalogEntry[],
+  kind: FoodKind,
+): void {
+  const table = `${kind}_index`;
   const insert = database.prepare(`
-    INSERT INTO food_index (rowid, words, aliases, details, names, heads, tags)
+    INSERT INTO ${table} (rowid, words, aliases, details, names, heads, food_group)
     VALUES (?, ?, ?, ?, ?, ?, ?)`);
   const indexedKeys = new Set<string>();
   entries.forEach((entry, staticRank) => {
+    if (entry.kind !== kind) return;
     const duplicateKey = getDuplicateKey(entry);
     if (indexedKeys.has(duplicateKey)) return;
     indexedKeys.add(duplicateKey);
-    const { words, aliases, details, names, heads, kind, food } = entry;
-    const columns = [words, aliases, details, names, heads, [kind, food.group]];
-    insert.run(staticRank, ...columns.map((terms) => terms.join(' ')));
+    const { words, aliases, details, names, heads, food } = entry;
+    const columns = [words, aliases, details, names, heads].map((terms) => terms.join(' '));
+    insert.run(staticRank, ...columns, food.group);
   });
-  database.exec("INSERT INTO food_index (food_index) VALUES ('optimize')");
+  database.exec(`INSERT INTO ${table} (${table}) VALUES ('optimize')`);
 }
 
 function insertVocabulary(database: Database.Database, entries: CatalogEntry[]): void {
   const insert = database.prepare('INSERT INTO vocabulary VALUES (?, ?)');
-  const curatedWords = new Set(
-    entries
-      .filter(({ kind }) => kind !== 'branded')
-      .flatMap(({ words, aliases }) => [...words, ...aliases]),
-  );
-  for (const [word, foodCount] of countTerms(entries.map(({ words }) => words))) {
+  const curatedWords = countWords(entries.filter(({ kind }) => kind !== 'branded'));
+  for (const [word, foodCount] of countWords(entries)) {
     if (foodCount >= MIN_VOCABULARY_FOOD_COUNT || curatedWords.has(word)) {
       insert.run(word, foodCount);
     }
@@ -75,7 +82,7 @@ export function buildCatalogImage(
     database.exec(CATALOG_SCHEMA);
     database.transaction(() => {
       insertFoods(database, entries);
-      insertIndexTerms(database, entries);
+      for (const kind of FOOD_KINDS) insertIndexTerms(database, entries, kind);
       insertVocabulary(database, entries);
     })();
     database.exec('VACUUM');

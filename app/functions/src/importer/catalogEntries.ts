@@ -1,6 +1,8 @@
 import { tokenizeSearchText, type Food, type Staple } from '@macrocycle/core';
+import difference from 'lodash/difference';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
+import union from 'lodash/union';
 import uniq from 'lodash/uniq';
 
 import { createPhraseTerm, type FoodKind, type IndexTerms } from '../foods/catalogFormat';
@@ -12,19 +14,27 @@ const NEUTRAL_TOKENS = new Set(tokenizeSearchText('raw fresh plain regular'));
 /** A query names a brand only if this share of the foods with the brand's words are its own. */
 const MIN_BRAND_SHARE = 0.2;
 
-export interface CatalogEntry extends Omit<IndexTerms, 'tags'> {
+export interface CatalogEntry extends IndexTerms {
   food: Food;
   kind: FoodKind;
   barcode: string | null;
 }
 
-/** Returns the number of lists in `termLists` that contain each term. */
-export function countTerms(termLists: Iterable<readonly string[]>): Map<string, number> {
+/** Returns the number of `entries` per term. `getTerms` must not repeat a term. */
+function countTerms(
+  entries: CatalogEntry[],
+  getTerms: (entry: CatalogEntry) => string[],
+): Map<string, number> {
   const counts = new Map<string, number>();
-  for (const terms of termLists) {
-    for (const term of terms) counts.set(term, (counts.get(term) ?? 0) + 1);
+  for (const entry of entries) {
+    for (const term of getTerms(entry)) counts.set(term, (counts.get(term) ?? 0) + 1);
   }
   return counts;
+}
+
+/** Returns the number of `entries` that have each token in their name, aliases or brand. */
+export function countWords(entries: CatalogEntry[]): Map<string, number> {
+  return countTerms(entries, ({ words, aliases }) => union(words, aliases));
 }
 
 function convertToPhraseTerm(text: string): string {
@@ -77,9 +87,9 @@ function createBrandedEntry(food: ImportedFood): CatalogEntry {
     food,
     kind: 'branded',
     barcode: food.barcode,
-    words: uniq([...brandTokens, ...heads, ...tokenizeSearchText(food.name)]),
-    aliases: [],
-    details: tokenizeSearchText(food.brandOwner ?? ''),
+    words: uniq(tokenizeSearchText(food.name)),
+    aliases: union(brandTokens, heads),
+    details: difference(tokenizeSearchText(food.brandOwner ?? ''), brandTokens),
     names: [],
     heads,
   };
@@ -104,12 +114,12 @@ function rankBrandedEntries(
   entries: CatalogEntry[],
   wordCounts: Map<string, number>,
 ): CatalogEntry[] {
-  const productCounts = countTerms(entries.map(({ heads }) => heads));
+  const productCounts = countTerms(entries, ({ heads }) => heads);
   const getProductCount = (head: string): number => productCounts.get(head) ?? 0;
   const isDistinctive = (head: string): boolean =>
     getProductCount(head) >= MIN_BRAND_SHARE * (wordCounts.get(head) ?? 0);
   return sortBy(entries, [
-    ({ food }) => tokenizeSearchText(food.name).length,
+    ({ words }) => words.length,
     ({ heads }) => -sumBy(heads, getProductCount),
   ]).map((entry) => (entry.heads.every(isDistinctive) ? entry : { ...entry, heads: [] }));
 }
@@ -125,11 +135,11 @@ export function createCatalogEntries(
     .filter(({ fdcId }) => !stapleFdcIds.has(fdcId))
     .map(createGenericEntry);
   const brandedEntries = brandedFoods.map(createBrandedEntry);
-  const wordLists = [...genericEntries, ...brandedEntries].map(({ words }) => words);
-  const wordCounts = countTerms(wordLists);
+  const usdaEntries = [...genericEntries, ...brandedEntries];
+  const wordCounts = countWords(usdaEntries);
   return [
     ...staples.map((staple) => createStapleEntry(staple, usdaNames.get(staple.fdcId))),
-    ...rankGenericEntries(genericEntries, wordCounts, wordLists.length),
+    ...rankGenericEntries(genericEntries, wordCounts, usdaEntries.length),
     ...rankBrandedEntries(brandedEntries, wordCounts),
   ];
 }

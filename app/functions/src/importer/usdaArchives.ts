@@ -1,10 +1,11 @@
-import { createWriteStream, existsSync } from 'node:fs';
-import { mkdir, readdir, rename } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { readdir } from 'node:fs/promises';
 import path from 'node:path';
-import type { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
+import { Duplex, type Readable } from 'node:stream';
 
 import axios from 'axios';
+
+import { writeFileAtomically } from '../foods/writeFileAtomically';
 
 /** The datasets of unbranded foods. Of foods with one name, the earliest dataset's is listed. */
 export const GENERIC_DATASETS = ['survey', 'sr_legacy', 'foundation'] as const;
@@ -58,20 +59,17 @@ export async function downloadArchive(
   }
 
   onProgress(`Downloading ${url}`);
-  await mkdir(directory, { recursive: true });
-  const partialPath = `${archivePath}.partial`;
   try {
     const response = await axios.get<Readable>(url, {
       responseType: 'stream',
       timeout: RESPONSE_TIMEOUT_MS,
     });
-    await pipeline(response.data, reportProgress, createWriteStream(partialPath));
+    await writeFileAtomically(archivePath, response.data, Duplex.from(reportProgress));
   } catch (error) {
     throw new Error(
       `Cannot download ${url} (${String(error)}). Set USDA_DIRECTORY to use local archives.`,
     );
   }
-  await rename(partialPath, archivePath);
   return archivePath;
 }
 

@@ -1,4 +1,4 @@
-import type { FoodGroup } from '@macrocycle/core';
+import { FOOD_GROUPS, type FoodSearchRequest } from '@macrocycle/core';
 
 import { createPhraseTerm, type FoodKind } from './catalogFormat';
 
@@ -18,14 +18,16 @@ const TIERS: [FoodKind, MatchType][] = [
   ['generic', 'prefix'],
   ['branded', 'words'],
   ['branded', 'prefix'],
+  ['branded', 'aliases'],
   ['branded', 'details'],
 ];
 
 const MAX_HEAD_TOKEN_COUNT = 4;
 
-export interface SearchFilters {
-  group?: FoodGroup;
-  staple?: boolean;
+export interface IndexQuery {
+  kind: FoodKind;
+  /** An FTS5 match expression. */
+  expression: string;
 }
 
 /** Tokens hold only letters and digits, so quotes suffice to keep them from being operators. */
@@ -46,7 +48,7 @@ function buildConditions(tokens: string[]): Record<MatchType, string> {
   const anyPhrase = listPhraseTerms(tokens).map(quoteTerm).join(' OR ');
   return {
     name: `names:${quoteTerm(createPhraseTerm(tokens))}`,
-    head: `heads:(${anyPhrase}) AND words:(${allWords}*)`,
+    head: `heads:(${anyPhrase}) AND {words aliases}:(${allWords}*)`,
     details: `heads:(${anyPhrase}) AND {words aliases details}:(${allWords}*)`,
     words: `words:(${allWords})`,
     prefix: `words:(${allWords}*)`,
@@ -54,14 +56,18 @@ function buildConditions(tokens: string[]): Record<MatchType, string> {
   };
 }
 
-/** Returns the FTS5 match expressions for the token lists `spellings`, best matches first. */
-export function buildMatchExpressions(
+/** Returns the index queries for the equally likely token lists `spellings`, best matches first. */
+export function buildIndexQueries(
   spellings: string[][],
-  { group, staple }: SearchFilters,
-): string[] {
+  { group, staple }: FoodSearchRequest,
+): IndexQuery[] {
   const conditions = spellings.map(buildConditions);
-  const groupCondition = group ? ` AND tags:${group}` : '';
+  const groupCondition = group ? ` AND food_group:${group}` : '';
   return TIERS.filter(([kind]) => !staple || kind === 'staple').flatMap(([kind, matchType]) =>
-    conditions.map((condition) => `tags:${kind} AND ${condition[matchType]}${groupCondition}`),
+    conditions.map((condition) => ({ kind, expression: condition[matchType] + groupCondition })),
   );
+}
+
+export function buildStapleListQuery({ group }: FoodSearchRequest): IndexQuery {
+  return { kind: 'staple', expression: `food_group:(${group ?? FOOD_GROUPS.join(' OR ')})` };
 }
