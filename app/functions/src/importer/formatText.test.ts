@@ -14,6 +14,7 @@ test.each([
   ['GOLDEN ACRE', 'Golden Acre'],
   ['THE  BBQ BEANS WITH BACON, 16 OZ,', 'The BBQ Beans with Bacon, 16 oz'],
   ['PLANT-BASED DRINK, 1,000 MG', 'Plant-Based Drink, 1,000 mg'],
+  ['JOE’S CRE\u0300ME', "Joe's Crème"],
   ['Mild Pork Patties', 'Mild Pork Patties'],
 ])('formats the product name %s', (description, expectedName) => {
   expect(formatBrandedName(description, 'Golden Acre')).toBe(expectedName);

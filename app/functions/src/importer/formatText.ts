@@ -3,11 +3,11 @@ import capitalize from 'lodash/capitalize';
 import uniq from 'lodash/uniq';
 import upperFirst from 'lodash/upperFirst';
 
-const WORD = /\p{L}+(?:['’]\p{L}+)*/gu;
+const WORD = /\p{L}+(?:'\p{L}+)*/gu;
 const LOWER_CASE_WORD = /^(and|de|for|from|in|of|on|or|the|to|with|ct|fl|kg|lbs?|mg|ml|oz|pk)$/i;
 /** Listed acronyms, and up to three consonants that are not an abbreviated title. */
 const ACRONYM =
-  /^(BCAA|DHA|EVOO|GMO|IGA|IPA|IQF|USA?|USDA|(?!(DR|JR|MRS?|MT|ST)$)[^AEIOUY'’]{1,3})$/;
+  /^(BCAA|DHA|EVOO|GMO|IGA|IPA|IQF|USA?|USDA|(?!(DR|JR|MRS?|MT|ST)$)[^AEIOUY']{1,3})$/;
 const LEGAL_SUFFIXES =
   /(,? (co|company|corp|corporation|inc|incorporated|l\.?l\.?c|l\.?p|ltd)\.?)+$/i;
 const PLACEHOLDER = /^(|n\/a|none|not a branded item|unknown|amount per serving)$/i;
@@ -27,7 +27,7 @@ function formatWord(word: string): string {
   if (!isUpperCase) return word;
   if (LOWER_CASE_WORD.test(word)) return word.toLowerCase();
   if (ACRONYM.test(word)) return word;
-  return capitalize(word).replace(/(?<=^(Mc|O['’]))\p{L}{2,}/u, upperFirst);
+  return capitalize(word).replace(/(?<=^(Mc|O'))\p{L}{2,}/u, upperFirst);
 }
 
 /** Converts the upper-case words of `text` to title case, and keeps the others. */
@@ -35,8 +35,12 @@ function formatCase(text: string): string {
   return upperFirst(text.replace(WORD, formatWord).replace(/(?<=\d ?)G\b/g, 'g'));
 }
 
-function normalizeSpaces(text: string): string {
-  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+function normalizeCharacters(text: string): string {
+  return text
+    .normalize()
+    .replaceAll('’', "'")
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 }
 
 /** Spells a stylized "FA!RLIFE" as people type it. */
@@ -48,7 +52,7 @@ function restoreLetters(text: string): string {
 export function splitSegments(text: string): string[] {
   return text
     .split(/(?<!\d),|,(?!\d)/)
-    .map(normalizeSpaces)
+    .map(normalizeCharacters)
     .filter((segment) => segment !== '');
 }
 
@@ -77,20 +81,20 @@ export function formatBrandedName(description: string, brand: string | null): st
 }
 
 export function formatBrand(text: string): string | null {
-  const brand = normalizeSpaces(restoreLetters(text));
+  const brand = normalizeCharacters(restoreLetters(text));
   return PLACEHOLDER.test(brand) ? null : formatCase(brand);
 }
 
 export function formatBrandOwner(text: string): string | null {
-  return formatBrand(normalizeSpaces(text).replace(LEGAL_SUFFIXES, '').replace(/ &$/, ''));
+  return formatBrand(normalizeCharacters(text).replace(LEGAL_SUFFIXES, '').replace(/ &$/, ''));
 }
 
 /** Returns the household measure in lower case, or null if `text` only repeats the metric amount. */
 export function formatServingDescription(text: string): string | null {
-  const description = normalizeSpaces(text.replace(/\|.*/, ''))
+  const description = normalizeCharacters(text.replace(/\|.*/, ''))
     .toLowerCase()
     .replace(WORD, (word) => UNIT_NAMES.get(word) ?? word)
     .replace(/^[\d.]+ ?(g|ml)$| ?\([\d.]+ ?(g|ml)\)/, '')
     .trim();
-  return PLACEHOLDER.test(description) || !/[a-z]/.test(description) ? null : description;
+  return PLACEHOLDER.test(description) || !/\p{L}/u.test(description) ? null : description;
 }

@@ -1,4 +1,6 @@
 import { importFixtureFoods } from '../testing/fixtureCatalog';
+import { createTemporaryDirectory } from '../testing/temporaryDirectory';
+import { importFoods } from './importFoods';
 
 let result: Awaited<ReturnType<typeof importFixtureFoods>>;
 
@@ -79,4 +81,16 @@ test('marks a product that is labelled by volume', () => {
 
 test('uses the brand owner if brand_name is empty', () => {
   expect(findFood('Diet Cola')?.brand).toBe('Fizzwell Beverage');
+});
+
+test('rejects an archive without a valid food', async () => {
+  const directory = createTemporaryDirectory({
+    'food.csv': 'fdc_id,data_type,description\n1,survey_fndds_food,Oats',
+    'food_nutrient.csv': 'fdc_id,nutrient_id,amount',
+    'food_portion.csv':
+      'fdc_id,seq_num,amount,measure_unit_id,portion_description,modifier,gram_weight',
+    'measure_unit.csv': 'id,name',
+  });
+
+  await expect(importFoods(() => Promise.resolve(directory))).rejects.toThrow('has no valid food');
 });

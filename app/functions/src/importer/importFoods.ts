@@ -75,6 +75,7 @@ async function importDataset(
     if (reason) onRejection(reason);
     else foods.push(createImportedFood(usdaFood, nutrients));
   }
+  if (foods.length === 0) throw new Error(`${archivePath} has no valid food.`);
   return foods;
 }
 

@@ -32,7 +32,8 @@ test.each([
   ['other columns in another order', 'description,data_type,fdc_id\n"Oats, raw",sample,1'],
   ['a byte order mark', '\ufeff"fdc_id","description"\n1,"Oats, raw"'],
   ['CRLF line endings', 'fdc_id,description\r\n1,"Oats, raw"\r\n'],
-  ['empty lines', 'fdc_id,description\n\n1,"Oats, raw"\n\n'],
+  ['blank rows', 'fdc_id,description\n\n1,"Oats, raw"\n  \n,\n'],
+  ['a padded upper-case header', 'FDC_ID , Description\n1,"Oats, raw"'],
 ])('reads a file with %s', async (_variation, csv) => {
   expect(await readRows(csv)).toEqual([[1, 'Oats, raw']]);
 });

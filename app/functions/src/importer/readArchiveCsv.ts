@@ -31,7 +31,6 @@ function parseCsv(stream: Readable, onFields: (fields: string[]) => void): Promi
   return new Promise((resolve, reject) => {
     Papa.parse<string[]>(stream.setEncoding('utf8'), {
       delimiter: ',',
-      skipEmptyLines: true,
       beforeFirstChunk: (text) => text.replace(Papa.BYTE_ORDER_MARK, ''),
       chunk: ({ data }) => data.forEach(onFields),
       complete: () => resolve(),
@@ -44,9 +43,10 @@ function parseCsv(stream: Readable, onFields: (fields: string[]) => void): Promi
 }
 
 function createRowParser<Column extends string>(
-  header: string[],
+  headerFields: string[],
   columns: readonly Column[],
 ): (fields: string[]) => Record<Column, string> {
+  const header = headerFields.map((field) => field.trim().toLowerCase());
   const missingColumns = columns.filter((column) => !header.includes(column));
   if (missingColumns.length > 0) {
     throw new Error(`the comma-separated header has no column ${missingColumns.join(', ')}`);
@@ -80,10 +80,11 @@ export async function readArchiveCsv<Column extends string>(
       : createReadStream(path.join(archivePath, fileName));
     await parseCsv(stream, (fields) => {
       rowNumber += 1;
+      if (fields.every((field) => field.trim() === '')) return;
       if (parseRow) onRow(parseRow(fields));
       else parseRow = createRowParser(fields, columns);
     });
-    if (rowNumber === 0) throw new Error('the file is empty');
+    if (!parseRow) throw new Error('the file is empty');
   } catch (cause) {
     const location = rowNumber > 0 ? `row ${rowNumber} of ${fileName}` : fileName;
     const reason = cause instanceof Error ? cause.message : String(cause);

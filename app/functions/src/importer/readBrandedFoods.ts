@@ -63,7 +63,7 @@ async function findCurrentFdcIds(archivePath: string): Promise<Set<number>> {
 }
 
 function parseLabel(row: LabelRow): Label {
-  const basisUnit = BASIS_UNITS.get(row.serving_size_unit.toLowerCase());
+  const basisUnit = BASIS_UNITS.get(row.serving_size_unit.toLowerCase().replace(/\.$/, ''));
   const grams = round(parseOptionalNumber(row, 'serving_size') ?? 0, 1);
   const description = formatServingDescription(row.household_serving_fulltext);
   const brandOwner = formatBrandOwner(row.brand_owner);

@@ -9,13 +9,13 @@ export interface UsdaNutrients extends Nutrients {
 }
 
 /** Each nutrient's ids by preference. The last is its nutrient number, which the survey uses. */
-const NUTRIENT_IDS: Record<keyof UsdaNutrients, string[]> = {
-  kcal: ['1008', '2048', '2047', '208'],
-  protein: ['1003', '203'],
-  carb: ['1005', '1050', '205'],
-  fat: ['1004', '1085', '204'],
-  sugar: ['2000', '269'],
-  fiber: ['1079', '291'],
+const NUTRIENT_IDS: Record<keyof UsdaNutrients, number[]> = {
+  kcal: [1008, 2048, 2047, 208],
+  protein: [1003, 203],
+  carb: [1005, 1050, 205],
+  fat: [1004, 1085, 204],
+  sugar: [2000, 269],
+  fiber: [1079, 291],
 };
 const ALL_NUTRIENT_IDS = Object.values(NUTRIENT_IDS).flat();
 
@@ -41,7 +41,7 @@ export async function readNutrients(
 
   const columns = ['fdc_id', 'nutrient_id', 'amount'] as const;
   await readArchiveCsv(archivePath, 'food_nutrient.csv', columns, (row) => {
-    const index = ALL_NUTRIENT_IDS.indexOf(row.nutrient_id);
+    const index = ALL_NUTRIENT_IDS.indexOf(parseNumber(row, 'nutrient_id'));
     if (index === -1) return;
     const amounts = amountsByFdcId.get(parseNumber(row, 'fdc_id'));
     if (amounts) amounts[index] = parseOptionalNumber(row, 'amount');
