@@ -9,7 +9,7 @@ import {
   toGramsByFoodId,
 } from '../testing/mealFixtures';
 import { addItem } from './editItems';
-import { fitMealToTarget } from './fitMeal';
+import { findFitAdvice, fitMealToTarget } from './fitMeal';
 import { calculateMealGap } from './mealGap';
 
 test('fits a meal with two items in every group', () => {
@@ -73,4 +73,28 @@ test.each([
   ['an empty meal', createStapleMeal({})],
 ])('does not change %s', (_, meal) => {
   expect(fitMealToTarget(meal)).toEqual({ meal, changes: [] });
+});
+
+describe('findFitAdvice', () => {
+  test('is null for a meal on target', () => {
+    expect(findFitAdvice(createChickenMeal())).toBeNull();
+  });
+
+  test('lists the changes of a fit', () => {
+    const meal = createStapleMeal({ [CHICKEN_ID]: 90, [RICE_ID]: 100, almonds: 5 });
+
+    expect(findFitAdvice(meal)).toEqual({ kind: 'fit', changes: fitMealToTarget(meal).changes });
+  });
+
+  test('asks for another food if no item supplies the missing macro', () => {
+    const { meal } = fitMealToTarget(createStapleMeal({ [CHICKEN_ID]: 90 }));
+
+    expect(findFitAdvice(meal)).toEqual({ kind: 'addFood', macro: 'carb' });
+  });
+
+  test('asks for a swap if an excess remains after a fit', () => {
+    const { meal } = fitMealToTarget(createStapleMeal({ 'salmon-cooked': 120, [RICE_ID]: 330 }));
+
+    expect(findFitAdvice(meal)).toEqual({ kind: 'swapFood', macro: 'fat' });
+  });
 });

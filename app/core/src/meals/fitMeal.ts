@@ -39,6 +39,10 @@ export interface MealFit {
   changes: ItemChange[];
 }
 
+/** How to bring a meal to its targets: by its grams, or by more or less of `macro` from other foods. */
+export type FitAdvice =
+  { kind: 'fit'; changes: ItemChange[] } | { kind: 'addFood' | 'swapFood'; macro: FoodGroup };
+
 interface FitOptions {
   /** Whether an item that solves to 0 g stays, with `GRAMS_STEP` grams. */
   keepsEveryItem?: boolean;
@@ -108,4 +112,13 @@ export function fitMealToTarget(meal: Meal, { keepsEveryItem = false }: FitOptio
     return { meal, changes: [] };
   }
   return { meal: fittedMeal, changes: solutions.filter(({ item, grams }) => grams !== item.grams) };
+}
+
+/** Returns null if `meal` is on target. */
+export function findFitAdvice(meal: Meal): FitAdvice | null {
+  const { isOnTarget, macros, furthestMacro: macro } = calculateMealGap(meal);
+  if (isOnTarget) return null;
+  const { changes } = fitMealToTarget(meal);
+  if (changes.length > 0) return { kind: 'fit', changes };
+  return { kind: macros[macro].status === 'short' ? 'addFood' : 'swapFood', macro };
 }

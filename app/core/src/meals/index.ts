@@ -16,4 +16,4 @@ export * from './offPlanEntries';
 export * from './presetGrams';
 export * from './rankStaples';
 export * from './rebalanceDay';
-export { isPreferredState, isSameFood } from './stapleStates';
+export { isPreferredState, isSameFood, setPreferredState } from './stapleStates';

@@ -1,3 +1,5 @@
+import uniq from 'lodash/uniq';
+
 import { addDays, listDates } from '../calendar';
 import { MONDAY } from '../testing/createProfile';
 import {
@@ -11,7 +13,7 @@ import {
 import { addItem } from './editItems';
 import { calculateMealGap } from './mealGap';
 import { setMealSkipped } from './mealSchedule';
-import { copyMealToDays, swapAcrossWeek } from './multiDayEdits';
+import { copyMealToDays, swapAcrossWeek, switchStateAcrossDays } from './multiDayEdits';
 
 const TUESDAY = addDays(MONDAY, 1);
 const SATURDAY = addDays(MONDAY, 5);
@@ -21,7 +23,7 @@ describe('swapAcrossWeek', () => {
   const swap = { replacedFoodId: CHICKEN_ID, food: cod, weekDate: MONDAY, today: MONDAY };
 
   test('gives each meal its own grams', () => {
-    const { meals } = swapAcrossWeek([createChickenDay()], swap);
+    const meals = swapAcrossWeek([createChickenDay()], swap);
 
     expect(meals.map((meal) => getItemByFoodId(meal, cod.id).grams)).toEqual([
       125, 125, 120, 125, 125,
@@ -31,9 +33,9 @@ describe('swapAcrossWeek', () => {
   test('changes neither past days nor the next week', () => {
     const days = listDates(MONDAY, 9).map((date) => createChickenDay({ date }));
 
-    const edit = swapAcrossWeek(days, { ...swap, today: SATURDAY });
+    const meals = swapAcrossWeek(days, { ...swap, today: SATURDAY });
 
-    expect(edit.days.map(({ date }) => date)).toEqual(listDates(SATURDAY, 2));
+    expect(uniq(meals.map(({ date }) => date))).toEqual(listDates(SATURDAY, 2));
   });
 
   test('changes neither eaten items nor skipped meals', () => {
@@ -41,13 +43,13 @@ describe('swapAcrossWeek', () => {
       setMealSkipped(meal, true),
     );
 
-    expect(swapAcrossWeek([day], swap).meals.map(({ index }) => index)).toEqual([2, 3]);
+    expect(swapAcrossWeek([day], swap).map(({ index }) => index)).toEqual([2, 3]);
   });
 
   test('matches the replaced food in its other state', () => {
     const rawSwap = { ...swap, replacedFoodId: 'chicken-breast-raw' };
 
-    expect(swapAcrossWeek([createChickenDay()], rawSwap).meals).toHaveLength(5);
+    expect(swapAcrossWeek([createChickenDay()], rawSwap)).toHaveLength(5);
   });
 });
 
@@ -59,9 +61,9 @@ describe('copyMealToDays', () => {
   );
 
   test('replaces the meal of the same index with foods marked as chosen by the user', () => {
-    const { days } = copyMealToDays(source, [createChickenDay({ date: TUESDAY })]);
+    const [meal] = copyMealToDays(source, [createChickenDay({ date: TUESDAY })]);
 
-    expect(days[0]?.meals[2]?.items).toMatchObject([
+    expect(meal?.items).toMatchObject([
       { foodId: 'cod-cooked', origin: 'swapped', mealId: `${TUESDAY}-2` },
       { foodId: 'potato-cooked', origin: 'swapped' },
       { foodId: 'olive-oil', origin: 'swapped' },
@@ -70,7 +72,7 @@ describe('copyMealToDays', () => {
   });
 
   test('fits the grams to the targets of the destination', () => {
-    const { meals } = copyMealToDays(source, [createChickenDay({ date: TUESDAY })]);
+    const meals = copyMealToDays(source, [createChickenDay({ date: TUESDAY })]);
 
     expect(meals.map((meal) => calculateMealGap(meal).isOnTarget)).toEqual([true]);
   });
@@ -78,6 +80,17 @@ describe('copyMealToDays', () => {
   test('replaces neither the source nor an eaten meal', () => {
     const days = [createChickenDay(), createChickenDay({ date: TUESDAY, eatenMealCount: 3 })];
 
-    expect(copyMealToDays(source, days)).toEqual({ meals: [], days: [] });
+    expect(copyMealToDays(source, days)).toEqual([]);
   });
+});
+
+test('switchStateAcrossDays converts only the uneaten items', () => {
+  const meals = switchStateAcrossDays(
+    [createChickenDay({ eatenMealCount: 2 })],
+    'chicken-breast-raw',
+  );
+
+  expect(meals.map((meal) => getItemByFoodId(meal, 'chicken-breast-raw').grams)).toEqual([
+    124, 131, 131,
+  ]);
 });

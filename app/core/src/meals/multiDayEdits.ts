@@ -1,18 +1,11 @@
 import { getWeekStartDate, type LocalDate } from '../calendar';
-import type { Food } from '../foods';
+import { findCounterpart, type Food } from '../foods';
 import { hasEatenItem } from '../intake/intake';
 import { createMealItem } from '../plan/mealItems';
-import type { Meal, PlanDay } from '../plan/planDay';
-import { swapItem } from './editItems';
+import type { Meal, MealItem, PlanDay } from '../plan/planDay';
+import { swapItem, switchItemState } from './editItems';
 import { fitMealToTarget } from './fitMeal';
-import { replaceMeals } from './mealLookup';
 import { isSameFood } from './stapleStates';
-
-/** The new values of the meals that an edit changes, and of the days that hold them. */
-export interface MultiDayEdit {
-  meals: Meal[];
-  days: PlanDay[];
-}
 
 export interface WeekSwap {
   /** The food to replace, in either of its states. */
@@ -23,30 +16,45 @@ export interface WeekSwap {
   today: LocalDate;
 }
 
-function createMultiDayEdit(days: readonly PlanDay[], meals: Meal[]): MultiDayEdit {
-  const changedDays = days.filter((day) => meals.some((meal) => meal.date === day.date));
-  return { meals, days: changedDays.map((day) => replaceMeals(day, meals)) };
+/** Applies `edit` to each uneaten item that `isMatch` accepts, and returns the changed meals. */
+function editMatchingItems(
+  meals: readonly Meal[],
+  isMatch: (item: MealItem) => boolean,
+  edit: (meal: Meal, itemId: string) => Meal,
+): Meal[] {
+  return meals.flatMap((meal) => {
+    const items = meal.items.filter((item) => !item.eaten && isMatch(item));
+    return items.length === 0 ? [] : [items.reduce((result, { id }) => edit(result, id), meal)];
+  });
 }
 
-/** Repeats a swap for the week's uneaten items from `today` on, each with its own preset grams. */
+/**
+ * Repeats a swap for the week's uneaten items from `today` on, each with its own preset grams.
+ * Returns the changed meals.
+ */
 export function swapAcrossWeek(
   days: readonly PlanDay[],
   { replacedFoodId, food, weekDate, today }: WeekSwap,
-): MultiDayEdit {
+): Meal[] {
   const weekStartDate = getWeekStartDate(weekDate);
   const remainingMeals = days
     .filter(({ date }) => date >= today && getWeekStartDate(date) === weekStartDate)
     .flatMap((day) => day.meals.filter((meal) => !meal.skipped));
+  return editMatchingItems(
+    remainingMeals,
+    ({ foodId }) => foodId !== food.id && isSameFood(foodId, replacedFoodId),
+    (meal, itemId) => swapItem(meal, itemId, food),
+  );
+}
 
-  const swappedMeals = remainingMeals.flatMap((meal) => {
-    const swappedMeal = meal.items
-      .filter(
-        ({ eaten, foodId }) => !eaten && foodId !== food.id && isSameFood(foodId, replacedFoodId),
-      )
-      .reduce((result, item) => swapItem(result, item.id, food), meal);
-    return swappedMeal === meal ? [] : [swappedMeal];
-  });
-  return createMultiDayEdit(days, swappedMeals);
+/** Converts each uneaten item of the other state of `foodId` to it. Returns the changed meals. */
+export function switchStateAcrossDays(days: readonly PlanDay[], foodId: string): Meal[] {
+  const counterpartId = findCounterpart(foodId)?.id;
+  return editMatchingItems(
+    days.flatMap((day) => day.meals),
+    (item) => item.foodId === counterpartId,
+    switchItemState,
+  );
 }
 
 function copyItems(source: Meal, destination: Meal): Meal {
@@ -71,11 +79,10 @@ export function findCopyDestination(source: Meal, day: PlanDay): Meal | undefine
   );
 }
 
-/** Copies the foods of `source` to `days`, with grams fitted to each destination's targets. */
-export function copyMealToDays(source: Meal, days: readonly PlanDay[]): MultiDayEdit {
-  const copiedMeals = days
+/** Returns the destination meals in `days` with the foods of `source`, fitted to their targets. */
+export function copyMealToDays(source: Meal, days: readonly PlanDay[]): Meal[] {
+  return days
     .flatMap((day) => findCopyDestination(source, day) ?? [])
     .map((destination) => copyItems(source, destination))
     .map((meal) => fitMealToTarget(meal, { keepsEveryItem: true }).meal);
-  return createMultiDayEdit(days, copiedMeals);
 }

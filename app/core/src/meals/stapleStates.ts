@@ -22,3 +22,8 @@ export function isPreferredState(staple: Staple, preferredFoodIds: readonly stri
   if (staple.selection || counterpart.selection) return staple.selection !== null;
   return staple.preparationState === 'cooked';
 }
+
+/** Returns `preferredFoodIds` with `foodId` as the only state of its staple. */
+export function setPreferredState(preferredFoodIds: readonly string[], foodId: string): string[] {
+  return [...preferredFoodIds.filter((id) => !isSameFood(id, foodId)), foodId];
+}

@@ -1,10 +1,27 @@
-import { addDays, DAYS_PER_WEEK, getWeekEndDate, type Meal, type PlanDay } from '@macrocycle/core';
+import {
+  addDays,
+  copyMealToDays,
+  DAYS_PER_WEEK,
+  getMealItem,
+  getWeekEndDate,
+  moveMeal,
+  setItemPortion,
+  setPreferredState,
+  switchStateAcrossDays,
+  type FoodEntry,
+  type LocalDate,
+  type LocalTime,
+  type Meal,
+  type MoveMealResult,
+  type PlanDay,
+} from '@macrocycle/core';
 import intersectionBy from 'lodash/intersectionBy';
 
-import { readPlanDays, writeMeals } from '@/db/plan';
+import { readPlanDay, readPlanDays, writeMeals } from '@/db/plan';
+import { readSettings, updateSettings } from '@/db/settings';
 
 import { getActivePlan, type ActionContext } from './action';
-import type { Revision } from './planEdits';
+import { editMeal, type MealReference, type Revision } from './planEdits';
 
 /** Returns the stored days from today to the end of next week. */
 export async function readUpcomingDays(context: ActionContext): Promise<PlanDay[]> {
@@ -27,4 +44,67 @@ export async function editUpcomingMeals(
 /** Undoes an edit, given the `previous` meals of its revision. */
 export function restoreMeals({ connection }: ActionContext, meals: Meal[]): Promise<void> {
   return writeMeals(connection, meals);
+}
+
+export interface PortionChange {
+  meal: MealReference;
+  /** The item of `meal` with its new grams and state. */
+  entry: FoodEntry;
+}
+
+/**
+ * Stores the portion of an item. A switch between raw and cooked also becomes the preference for
+ * that food and converts its upcoming uneaten items, so that the plan never mixes the two states.
+ */
+export async function saveItemPortion(
+  context: ActionContext,
+  { meal, entry }: PortionChange,
+): Promise<void> {
+  const { previous } = await editMeal(context, {
+    meal,
+    edit: (storedMeal) => setItemPortion(storedMeal, entry),
+  });
+  if (getMealItem(previous, entry.id).foodId === entry.foodId) return;
+
+  const { preferredFoodIds } = await readSettings(context.connection);
+  await updateSettings(context.connection, {
+    preferredFoodIds: setPreferredState(preferredFoodIds, entry.foodId),
+  });
+  await editUpcomingMeals(context, (days) => switchStateAcrossDays(days, entry.foodId));
+}
+
+export interface MealCopy {
+  source: Meal;
+  dates: LocalDate[];
+}
+
+export function copyMeal(
+  context: ActionContext,
+  { source, dates }: MealCopy,
+): Promise<Revision<Meal[]>> {
+  return editUpcomingMeals(context, (days) =>
+    copyMealToDays(
+      source,
+      days.filter((day) => dates.includes(day.date)),
+    ),
+  );
+}
+
+export interface MealTimeChange {
+  meal: MealReference;
+  time: LocalTime;
+}
+
+export type MealTimeResult = MoveMealResult & { previousMeals: Meal[] };
+
+/** Stores nothing unless the `status` of the result is `moved`. */
+export async function changeMealTime(
+  context: ActionContext,
+  { meal, time }: MealTimeChange,
+): Promise<MealTimeResult> {
+  const { profile } = await getActivePlan(context);
+  const day = await readPlanDay(context.connection, meal.date);
+  const result = moveMeal(day, meal.id, time, profile);
+  if (result.status === 'moved') await writeMeals(context.connection, result.day.meals);
+  return { ...result, previousMeals: day.meals };
 }

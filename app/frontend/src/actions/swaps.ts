@@ -36,5 +36,5 @@ export async function applyWeekSwap(
   weekSwap: Omit<WeekSwap, 'today'>,
 ): Promise<Revision<Meal[]>> {
   const { today } = await getActivePlan(context);
-  return editUpcomingMeals(context, (days) => swapAcrossWeek(days, { ...weekSwap, today }).meals);
+  return editUpcomingMeals(context, (days) => swapAcrossWeek(days, { ...weekSwap, today }));
 }

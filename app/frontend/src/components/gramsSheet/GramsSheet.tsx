@@ -6,10 +6,10 @@ import {
 } from '@macrocycle/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Button, Row, Sheet, useCooldown } from '@/components/ui';
+import { Button, Sheet, useCooldown } from '@/components/ui';
 
+import { ButtonRow } from './ButtonRow';
 import { GramsInput } from './GramsInput';
 import { GramsSheetHeader } from './GramsSheetHeader';
 import { GramsSlider } from './GramsSlider';
@@ -59,23 +59,21 @@ function GramsEditor({ entry, meal, saveLabel, onSave }: GramsEditorProps): Reac
       ) : (
         <EntryTiles entry={draftEntry} />
       )}
-      <Row gap={12} wrap>
+      <ButtonRow>
         {meal && (
           <Button
             variant="secondary"
             label={t('gramsSheet.matchTarget')}
             disabled={matchingGrams === null}
             onPress={() => form.setGrams(matchingGrams ?? draftEntry.grams)}
-            style={styles.button}
           />
         )}
         <Button
           label={saveLabel ?? t('common.save')}
           disabled={isCoolingDown}
           onPress={() => form.submitEntry(saveEntry)}
-          style={styles.button}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }
@@ -98,7 +96,3 @@ export function GramsSheet({ onClose, ...editorProps }: GramsSheetProps): ReactN
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '45%' },
-});

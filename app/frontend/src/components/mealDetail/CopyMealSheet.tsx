@@ -1,0 +1,122 @@
+import {
+  addDays,
+  copyMealToDays,
+  DAYS_PER_WEEK,
+  getWeekEndDate,
+  getWeekStartDate,
+  type LocalDate,
+  type Meal,
+  type PlanDay,
+} from '@macrocycle/core';
+import xor from 'lodash/xor';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ButtonRow } from '@/components/gramsSheet/ButtonRow';
+import { useUndoToast } from '@/components/swap/useUndoToast';
+import {
+  Banner,
+  Button,
+  ListCard,
+  QueryContent,
+  SegmentedControl,
+  Sheet,
+  Text,
+} from '@/components/ui';
+import { useActivePlan } from '@/queries/activePlan';
+import { useCopyMeal } from '@/queries/mealEdits';
+import { usePlanWeek } from '@/queries/plan';
+
+import { CopyDayRow } from './CopyDayRow';
+
+interface CopyMealSheetProps {
+  meal: Meal;
+  onClose: () => void;
+}
+
+function DestinationForm({
+  meal,
+  days,
+  onClose,
+}: CopyMealSheetProps & { days: PlanDay[] }): ReactNode {
+  const { t } = useTranslation();
+  const { mutate: copyMeal, isPending } = useCopyMeal();
+  const showUndoToast = useUndoToast();
+  const [dates, setDates] = useState<LocalDate[]>([]);
+  const destinations = days.flatMap((day) =>
+    copyMealToDays(meal, [day]).map((copiedMeal) => ({ day, copiedMeal })),
+  );
+  const areAllSelected = dates.length === destinations.length;
+
+  function submitCopy(): void {
+    copyMeal({ source: meal, dates }, ({ previous }) => {
+      onClose();
+      showUndoToast(t('mealDetail.copy.done', { count: previous.length }), previous);
+    });
+  }
+
+  if (destinations.length === 0) return <Banner message={t('mealDetail.copy.noDays')} />;
+  return (
+    <>
+      <ListCard>
+        {destinations.map(({ day, copiedMeal }) => (
+          <CopyDayRow
+            key={day.date}
+            copiedMeal={copiedMeal}
+            dayType={day.dayType}
+            isSelected={dates.includes(day.date)}
+            onToggle={() => setDates(xor(dates, [day.date]))}
+          />
+        ))}
+      </ListCard>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t(areAllSelected ? 'mealDetail.copy.clear' : 'mealDetail.copy.selectAll')}
+          onPress={() => setDates(areAllSelected ? [] : destinations.map(({ day }) => day.date))}
+        />
+        <Button
+          label={t('mealDetail.copy.confirm', { count: dates.length })}
+          disabled={dates.length === 0 || isPending}
+          onPress={submitCopy}
+        />
+      </ButtonRow>
+    </>
+  );
+}
+
+export function CopyMealSheet({ meal, onClose }: CopyMealSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { today } = useActivePlan();
+  const thisWeekStartDate = getWeekStartDate(today);
+  const nextWeekStartDate = addDays(thisWeekStartDate, DAYS_PER_WEEK);
+  const opensOnNextWeek = meal.date >= nextWeekStartDate || today === getWeekEndDate(today);
+  const [weekStartDate, setWeekStartDate] = useState(
+    opensOnNextWeek ? nextWeekStartDate : thisWeekStartDate,
+  );
+  const weekQuery = usePlanWeek(weekStartDate);
+  return (
+    <Sheet title={t('mealDetail.copy.title', { number: meal.index + 1 })} onClose={onClose}>
+      <Text color="textMuted">{t('mealDetail.copy.description')}</Text>
+      <SegmentedControl
+        label={t('mealDetail.copy.weekLabel')}
+        options={[
+          { value: thisWeekStartDate, label: t('mealDetail.copy.thisWeek') },
+          { value: nextWeekStartDate, label: t('mealDetail.copy.nextWeek') },
+        ]}
+        value={weekStartDate}
+        onChange={setWeekStartDate}
+      />
+      <QueryContent query={weekQuery}>
+        {(days) => (
+          <DestinationForm
+            key={weekStartDate}
+            meal={meal}
+            days={days.filter(({ date }) => date >= today)}
+            onClose={onClose}
+          />
+        )}
+      </QueryContent>
+    </Sheet>
+  );
+}

@@ -1,0 +1,98 @@
+import {
+  calculateMealGap,
+  fitMealToTarget,
+  type FitAdvice,
+  type ItemChange,
+  type Meal,
+} from '@macrocycle/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { usePortionFormatter } from '@/components/gramsSheet/usePortionFormatter';
+import { useUndoToast } from '@/components/swap/useUndoToast';
+import { Banner, Button, Column, showToast, Text } from '@/components/ui';
+import { useEditMeal } from '@/queries/plan';
+
+function useFormatChange(): (change: ItemChange) => string {
+  const { t } = useTranslation();
+  const { formatAmount } = usePortionFormatter();
+  return ({ item, grams }) =>
+    grams === 0
+      ? t('mealDetail.item.removed', { name: item.name })
+      : t('mealDetail.fit.change', {
+          name: item.name,
+          from: formatAmount(item),
+          to: formatAmount({ ...item, grams }),
+        });
+}
+
+interface FitButtonProps {
+  meal: Meal;
+  variant: 'primary' | 'secondary';
+}
+
+export function FitButton({ meal, variant }: FitButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { mutate: editMeal, isPending } = useEditMeal();
+  const formatChange = useFormatChange();
+  const showUndoToast = useUndoToast();
+
+  function fitMeal(): void {
+    editMeal(
+      { meal, edit: (storedMeal) => fitMealToTarget(storedMeal).meal },
+      ({ previous, current }) => {
+        const { changes } = fitMealToTarget(previous);
+        if (changes.length === 0) return showToast({ message: t('mealDetail.fit.unchanged') });
+        const outcome = t(
+          calculateMealGap(current).isOnTarget ? 'mealDetail.fit.done' : 'mealDetail.fit.closest',
+        );
+        showUndoToast([outcome, ...changes.map(formatChange)].join('\n'), [previous]);
+      },
+    );
+  }
+
+  return (
+    <Button
+      variant={variant}
+      icon={{ material: 'scale-balance' }}
+      label={t('mealDetail.fit.action')}
+      disabled={isPending}
+      onPress={fitMeal}
+    />
+  );
+}
+
+interface FitAdviceSectionProps {
+  meal: Meal;
+  advice: FitAdvice;
+}
+
+/** The way back to the target: a fit with a preview of its changes, or the kind of food needed. */
+export function FitAdviceSection({ meal, advice }: FitAdviceSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const formatChange = useFormatChange();
+  return (
+    <Column gap={8} style={styles.section}>
+      {advice.kind === 'fit' ? (
+        <>
+          <FitButton meal={meal} variant="primary" />
+          <Text variant="caption" color="textMuted" align="center">
+            {advice.changes.map(formatChange).join('\n')}
+          </Text>
+        </>
+      ) : (
+        <Banner
+          icon="bulb-outline"
+          message={t(`mealDetail.fit.${advice.kind}`, {
+            macro: t(`nutrition.macroInSentence.${advice.macro}`),
+          })}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { marginTop: 6 },
+});

@@ -1,0 +1,49 @@
+import { calculateMealGap, FOOD_GROUPS, type Meal } from '@macrocycle/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePortionFormatter } from '@/components/gramsSheet/usePortionFormatter';
+import { MacroBar } from '@/components/nutrition';
+import { Card, Column, Figure, Icon, Overline, Row } from '@/components/ui';
+import { useFormatter } from '@/i18n/useFormatter';
+
+import { GapBadge } from './GapBadge';
+
+interface MealTotalsCardProps {
+  meal: Meal;
+  /** Shown under the bars. */
+  children: ReactNode;
+}
+
+export function MealTotalsCard({ meal, children }: MealTotalsCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const { formatGap } = usePortionFormatter();
+  const gap = calculateMealGap(meal);
+  return (
+    <Card>
+      <Column>
+        {meal.trainingRole && (
+          <Row gap={6}>
+            <Icon name="barbell" size={16} color="textMuted" />
+            <Overline>{t(`nutrition.trainingRole.${meal.trainingRole}`)}</Overline>
+          </Row>
+        )}
+        <Row wrap justify="space-between">
+          <Figure size={40} value={formatNumber(gap.kcal)} unit={t('units.kcal')} />
+          <GapBadge gap={gap} />
+        </Row>
+      </Column>
+      {FOOD_GROUPS.map((macro) => (
+        <MacroBar
+          key={macro}
+          macro={macro}
+          totalG={gap.macros[macro].totalG}
+          targetG={gap.macros[macro].targetG}
+          gapText={formatGap(gap.macros[macro])}
+        />
+      ))}
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,74 @@
+import { calculateMealGap, isSameFood, swapAcrossWeek, type Meal } from '@macrocycle/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ButtonRow } from '@/components/gramsSheet/ButtonRow';
+import { Button, Card, Column, Text } from '@/components/ui';
+import { useActivePlan } from '@/queries/activePlan';
+import { usePlanWeek } from '@/queries/plan';
+import { useApplyWeekSwap, useSetSwapOffer, useSwapOffer } from '@/queries/swaps';
+
+import { useUndoToast } from './useUndoToast';
+
+/** After a swap in `meal`, offers the same swap in the remaining meals of its week. */
+export function WeekSwapCard({ meal }: { meal: Meal }): ReactNode {
+  const { t } = useTranslation();
+  const { today } = useActivePlan();
+  const { data: days = [] } = usePlanWeek(meal.date);
+  const { mutate: applyWeekSwap, isPending } = useApplyWeekSwap();
+  const offer = useSwapOffer(meal.id);
+  const setSwapOffer = useSetSwapOffer();
+  const showUndoToast = useUndoToast();
+  if (!offer) return null;
+
+  const { replacedItem, food } = offer;
+  const weekSwap = { replacedFoodId: replacedItem.foodId, food, weekDate: meal.date };
+  const swappedMeals = swapAcrossWeek(days, { ...weekSwap, today });
+  const count = swappedMeals.length;
+  const isSwapUndone = !meal.items.some((item) => isSameFood(item.foodId, food.id));
+  if (count === 0 || isSwapUndone) return null;
+
+  const offTargetCount = swappedMeals.map(calculateMealGap).filter((gap) => !gap.isOnTarget).length;
+
+  const acceptOffer = (): void =>
+    applyWeekSwap(weekSwap, ({ previous }) => {
+      setSwapOffer(meal.id, null);
+      showUndoToast(
+        t('mealDetail.weekSwap.done', { name: food.name, count: previous.length }),
+        previous,
+      );
+    });
+
+  return (
+    <Card isHighlighted aria-live="polite">
+      <Column gap={2}>
+        <Text variant="bodyStrong">
+          {t('mealDetail.weekSwap.title', { name: replacedItem.name, count })}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {t('mealDetail.weekSwap.description', { name: food.name })}
+        </Text>
+        {offTargetCount > 0 && (
+          <Text variant="captionStrong" color="accentText">
+            {t('mealDetail.weekSwap.offTarget', { count: offTargetCount })}
+          </Text>
+        )}
+      </Column>
+      <ButtonRow>
+        <Button
+          variant="text"
+          isCompact
+          label={t('mealDetail.weekSwap.decline')}
+          onPress={() => setSwapOffer(meal.id, null)}
+        />
+        <Button
+          variant="secondary"
+          isCompact
+          label={t('mealDetail.weekSwap.accept', { count })}
+          disabled={isPending}
+          onPress={acceptOffer}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}
