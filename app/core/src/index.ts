@@ -7,6 +7,7 @@ export * from './intake';
 export * from './meals';
 export * from './plan';
 export * from './profile';
+export * from './profileForm';
 export * from './progress';
 export * from './savedFoods';
 export * from './search';

@@ -6,7 +6,7 @@ import { HEIGHT_CM_RANGE, WEIGHT_KG_RANGE, type NumberRange, type UnitSystem } f
 const KG_PER_WEIGHT_UNIT: Record<UnitSystem, number> = { metric: 1, imperial: 0.45359237 };
 const GRAMS_PER_OUNCE = 28.349523125;
 const CM_PER_INCH = 2.54;
-const INCHES_PER_FOOT = 12;
+export const INCHES_PER_FOOT = 12;
 
 export interface FeetAndInches {
   feet: number;
