@@ -1,8 +1,9 @@
-import type { Profile } from '@macrocycle/core';
+import type { Food, Profile, ProfileAnswers } from '@macrocycle/core';
+import type { UseQueryResult } from '@tanstack/react-query';
 
-import { editProfile, saveProfile } from '@/actions/profile';
+import { editProfile, listExcludedFoods, saveProfile, saveProfileAnswers } from '@/actions/profile';
 
-import { useActionMutation, type ActionMutation } from './database';
+import { useActionMutation, useDatabaseQuery, type ActionMutation } from './database';
 
 export function useSaveProfile(): ActionMutation<Profile> {
   return useActionMutation(saveProfile);
@@ -10,4 +11,12 @@ export function useSaveProfile(): ActionMutation<Profile> {
 
 export function useEditProfile(): ActionMutation<(profile: Profile) => Profile> {
   return useActionMutation(editProfile);
+}
+
+export function useSaveProfileAnswers(): ActionMutation<ProfileAnswers> {
+  return useActionMutation(saveProfileAnswers);
+}
+
+export function useExcludedFoods(): UseQueryResult<Food[]> {
+  return useDatabaseQuery({ key: ['excludedFoods'], read: listExcludedFoods });
 }
