@@ -1,0 +1,1 @@
+export { FoodPreferencesScreen as default } from '@/components/foodPreferences/FoodPreferencesScreen';

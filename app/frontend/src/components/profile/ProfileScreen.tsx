@@ -1,0 +1,105 @@
+import { applyProfileAnswers, toProfileFormValues, type ProfileAnswers } from '@macrocycle/core';
+import { useRef, useState, type ReactNode } from 'react';
+import { FormProvider, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { Button, Screen, SegmentedControl, StackHeader } from '@/components/ui';
+import { useFormatter } from '@/i18n/useFormatter';
+import { useActivePlan } from '@/queries/activePlan';
+
+import { ActivityOptions } from './ActivityOptions';
+import { BodyErrorSummary } from './BodyErrorSummary';
+import { BodyFields } from './BodyFields';
+import { findInvalidSection } from './formSections';
+import { GoalOptions } from './GoalOptions';
+import { ReviewSheet } from './ReviewSheet';
+import { ScheduleFields } from './ScheduleFields';
+import { TargetAdvice } from './TargetAdvice';
+import { TargetDateFields } from './TargetDateFields';
+import { useEditorExit } from './useEditorExit';
+import { useProfileForm, useValidAnswers } from './useProfileForm';
+
+/** The form's sections, except that the goal tab also holds the target date. */
+const TABS = ['goal', 'body', 'activity', 'schedule'] as const;
+type Tab = (typeof TABS)[number];
+
+function EditedTargetAdvice(): ReactNode {
+  const { profile, today } = useActivePlan();
+  const answers = useValidAnswers({ today, storedProfile: profile });
+  if (!answers) return null;
+  const editedProfile = applyProfileAnswers(profile, answers, today);
+  return <TargetAdvice profile={editedProfile} weightKg={answers.weightKg} date={today} />;
+}
+
+export function ProfileScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const { profile, today, weightKg } = useActivePlan();
+  const storedValues = toProfileFormValues(profile, weightKg, formatNumber);
+  const form = useProfileForm(storedValues, { today, storedProfile: profile });
+  const { isDirty } = useFormState({ control: form.control });
+  const closeAfterSave = useEditorExit(isDirty);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const [tab, setTab] = useState<Tab>('goal');
+  const [answersInReview, setAnswersInReview] = useState<ProfileAnswers | null>(null);
+
+  function selectTab(nextTab: Tab): void {
+    if (nextTab !== tab) scrollRef.current?.scrollTo({ y: 0, animated: false });
+    setTab(nextTab);
+  }
+
+  async function reviewChanges(): Promise<void> {
+    Keyboard.dismiss();
+    await form.handleSubmit(
+      (answers) => setAnswersInReview(answers),
+      (errors) => {
+        const section = findInvalidSection(errors);
+        if (section) selectTab(section === 'targetDate' ? 'goal' : section);
+      },
+    )();
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        scrollRef={scrollRef}
+        header={
+          <>
+            <StackHeader title={t('profile.title')} />
+            <SegmentedControl
+              label={t('profile.tabsLabel')}
+              options={TABS.map((value) => ({ value, label: t(`profile.tabs.${value}`) }))}
+              value={tab}
+              onChange={selectTab}
+            />
+          </>
+        }
+        footer={
+          <>
+            <BodyErrorSummary />
+            <Button label={t('profile.review.open')} onPress={reviewChanges} />
+          </>
+        }
+      >
+        {tab === 'goal' && (
+          <>
+            <GoalOptions />
+            <TargetDateFields today={today} />
+          </>
+        )}
+        {tab === 'body' && <BodyFields today={today} />}
+        {tab === 'activity' && <ActivityOptions />}
+        {tab === 'schedule' ? <ScheduleFields /> : <EditedTargetAdvice />}
+      </Screen>
+      {answersInReview && (
+        <ReviewSheet
+          answers={answersInReview}
+          onClose={() => setAnswersInReview(null)}
+          onSaved={closeAfterSave}
+        />
+      )}
+    </FormProvider>
+  );
+}

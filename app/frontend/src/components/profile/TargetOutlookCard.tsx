@@ -1,0 +1,84 @@
+import type { TargetOutlook, UnitSystem } from '@macrocycle/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, Card, Column, Figure, Overline, Row, Text } from '@/components/ui';
+import type { ColorName } from '@/constants/colors';
+import { useFormatter } from '@/i18n/useFormatter';
+import { useWeightFormatter } from '@/i18n/useWeightFormatter';
+
+const STATUS_COLORS: Record<TargetOutlook['status'], ColorName> = {
+  onPlan: 'success',
+  needsCheckIns: 'accentText',
+  unreachable: 'danger',
+};
+
+function useOutlookMessage(outlook: TargetOutlook, units: UnitSystem): string {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const { formatWeight } = useWeightFormatter(units);
+  const target = formatWeight(outlook.targetWeightKg);
+  const forecast = formatWeight(outlook.forecastWeightKg);
+  if (outlook.status !== 'unreachable') {
+    return t(`profile.outlook.${outlook.status}`, { target, forecast });
+  }
+
+  const reachableWeight = formatWeight(outlook.reachableWeightKg);
+  if (outlook.reachableDate === null) {
+    return t('profile.outlook.unreachable', { target, reachableWeight });
+  }
+  const date = formatDate(outlook.reachableDate, 'full');
+  return t('profile.outlook.reachableLater', { target, reachableWeight, date });
+}
+
+interface TargetOutlookCardProps {
+  outlook: TargetOutlook;
+  weightKg: number;
+  units: UnitSystem;
+  /** Buttons under the message. */
+  children?: ReactNode;
+}
+
+export function TargetOutlookCard({
+  outlook,
+  weightKg,
+  units,
+  children,
+}: TargetOutlookCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const { formatWeightValue, weightUnit } = useWeightFormatter(units);
+  const message = useOutlookMessage(outlook, units);
+  const figures = [
+    { label: t('profile.outlook.today'), valueKg: weightKg },
+    { label: t('profile.outlook.forecast'), valueKg: outlook.forecastWeightKg },
+    { label: t('profile.outlook.target'), valueKg: outlook.targetWeightKg },
+  ];
+  return (
+    <Card aria-live="polite">
+      <Row wrap justify="space-between">
+        <Overline>
+          {t('profile.outlook.title', { date: formatDate(outlook.targetDate, 'monthDay') })}
+        </Overline>
+        <Badge
+          color={STATUS_COLORS[outlook.status]}
+          label={t(`profile.outlook.status.${outlook.status}`)}
+        />
+      </Row>
+      <Row wrap justify="space-between">
+        {figures.map(({ label, valueKg }) => (
+          <Column key={label} accessible>
+            <Text variant="caption" color="textMuted">
+              {label}
+            </Text>
+            <Figure size={28} value={formatWeightValue(valueKg)} unit={weightUnit} />
+          </Column>
+        ))}
+      </Row>
+      <Text variant="caption" size={14} color="textMuted">
+        {message}
+      </Text>
+      {children}
+    </Card>
+  );
+}
