@@ -155,3 +155,14 @@ describe('a new week', () => {
     expect(week).toEqual(nextWeek);
   });
 });
+
+test('the first week after an absence inherits the swaps of the last stored week', () => {
+  const meal = swapFood(COD);
+
+  const week = regenerateWeek([], {
+    weekStartDate: addDays(NEXT_MONDAY, 21),
+    previousWeekDays: storeMeal(WEEK, meal),
+  });
+
+  expect(getMealAt(week, 0, meal.index).items[0].foodId).toBe(COD.id);
+});

@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 
-import { addDays, DAYS_PER_WEEK, listDates, type LocalDate } from '../calendar';
+import { DAYS_PER_WEEK, getWeekdayIndex, listDates, type LocalDate } from '../calendar';
 import { isFoodAllowed } from '../foods';
 import { hasEatenItem } from '../intake/intake';
 import type { DayType, Profile } from '../profile';
@@ -29,7 +29,7 @@ export interface RegenerationInput extends WeekPlanInput {
   today: LocalDate;
   /** The stored days of this week, in any order. */
   storedDays: readonly PlanDay[];
-  /** The stored days of the week before, whose swaps the days missing from `storedDays` inherit. */
+  /** The latest earlier stored week, whose swaps the days missing from `storedDays` inherit. */
   previousWeekDays: readonly PlanDay[];
 }
 
@@ -110,9 +110,11 @@ export function regenerateWeekPlan(input: RegenerationInput): PlanDay[] {
   const scheduledDays = dates
     .filter((date) => !pastDays.some((day) => day.date === date))
     .map((date) => {
-      const previousWeekDate = addDays(date, -DAYS_PER_WEEK);
+      const weekdayIndex = getWeekdayIndex(date);
       const storedDay = storedDays.find((day) => day.date === date);
-      const previousWeekDay = previousWeekDays.find((day) => day.date === previousWeekDate);
+      const previousWeekDay = previousWeekDays.find(
+        (day) => getWeekdayIndex(day.date) === weekdayIndex,
+      );
       return scheduleDay({ profile, weightKg, date, today, storedDay, previousWeekDay });
     });
 
