@@ -1,4 +1,4 @@
-import type { WeightEntry } from '@macrocycle/core';
+import type { LocalDate, WeightEntry } from '@macrocycle/core';
 
 import type { SqlConnection } from './sqlConnection';
 import { readRows, replaceRows } from './rows';
@@ -13,6 +13,26 @@ export function readLatestWeightEntries(
   entryCount = RECENT_ENTRY_COUNT,
 ): Promise<WeightEntry[]> {
   return readRows(connection, WEIGHT_ENTRIES, 'ORDER BY date DESC LIMIT ?', [entryCount]);
+}
+
+export async function readWeightEntry(
+  connection: SqlConnection,
+  date: LocalDate,
+): Promise<WeightEntry | null> {
+  const [entry] = await readRows(connection, WEIGHT_ENTRIES, 'WHERE date = ?', [date]);
+  return entry ?? null;
+}
+
+/** Deletes the entries of `dates` and returns them. */
+export function deleteWeightEntries(
+  connection: SqlConnection,
+  dates: LocalDate[],
+): Promise<WeightEntry[]> {
+  const placeholders = dates.map(() => '?').join(', ');
+  return connection.selectRows(
+    `DELETE FROM weightEntries WHERE date IN (${placeholders}) RETURNING *`,
+    dates,
+  );
 }
 
 /** Replaces a stored entry with the same `id` or `date`. */

@@ -1,0 +1,110 @@
+import { getMaxWeightDate, type WeightEntry } from '@macrocycle/core';
+import { useState, type ReactNode } from 'react';
+import { useController, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { WeightInput } from '@/actions/weightEntries';
+import { Button, Column, DateField, NumberField, Sheet } from '@/components/ui';
+import { useWeightFormatter } from '@/i18n/useWeightFormatter';
+import { useActivePlan } from '@/queries/activePlan';
+import { useCurrentTime } from '@/queries/currentTime';
+import { useDeleteWeightEntry, useSaveWeightEntry, useWeightEntry } from '@/queries/weightEntries';
+import { useServices } from '@/services/services';
+
+import { useWeightChangeToast } from './useWeightChangeToast';
+import { useWeightForm } from './useWeightForm';
+
+interface LogWeightSheetProps {
+  /** The entry to edit or delete. Omitted for a new one. */
+  entry?: WeightEntry;
+  onClose: () => void;
+}
+
+export function LogWeightSheet({ entry, onClose }: LogWeightSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { nativeControls } = useServices();
+  const { profile, today } = useActivePlan();
+  const now = useCurrentTime();
+  const { formatWeight, weightUnit } = useWeightFormatter(profile.units);
+  const saveMutation = useSaveWeightEntry();
+  const deleteMutation = useDeleteWeightEntry();
+  const showChangeToast = useWeightChangeToast();
+  const [presentationCount, setPresentationCount] = useState(1);
+
+  const { control, handleSubmit } = useWeightForm(entry);
+  const { isDirty } = useFormState({ control });
+  const weight = useController({ control, name: 'weight' });
+  const date = useController({ control, name: 'date' });
+  const { data: entryOnDate } = useWeightEntry(date.field.value);
+  const isPending = saveMutation.isPending || deleteMutation.isPending;
+  const replacementHint =
+    entryOnDate && entryOnDate.date !== entry?.date && !isPending
+      ? t('weight.sheet.replacesEntry', { weight: formatWeight(entryOnDate.weightKg) })
+      : undefined;
+
+  function saveEntry(input: WeightInput): void {
+    if (entry && !isDirty) return onClose();
+    saveMutation.mutate(input, (change) => {
+      onClose();
+      showChangeToast(t('weight.toast.saved', { weight: formatWeight(input.weightKg) }), change);
+    });
+  }
+
+  function deleteEntry(deletedEntry: WeightEntry): void {
+    deleteMutation.mutate(deletedEntry.date, (change) => {
+      onClose();
+      showChangeToast(t('weight.toast.deleted'), change);
+    });
+  }
+
+  async function confirmDiscard(): Promise<void> {
+    const request = t('weight.sheet.discard', { returnObjects: true });
+    if (await nativeControls.requestConfirmation(request)) onClose();
+    // A dismissed sheet opens again only when it is remounted.
+    else setPresentationCount((count) => count + 1);
+  }
+
+  return (
+    <Sheet
+      key={presentationCount}
+      title={t(entry ? 'weight.sheet.editTitle' : 'weight.log')}
+      onClose={isDirty ? confirmDiscard : onClose}
+    >
+      <NumberField
+        label={t('weight.sheet.weight')}
+        hint={entry ? undefined : t('weight.sheet.weightHint')}
+        error={weight.fieldState.error?.message}
+        unit={weightUnit}
+        size={36}
+        autoFocus={!entry}
+        value={weight.field.value}
+        onChangeText={weight.field.onChange}
+      />
+      <DateField
+        label={t('weight.sheet.date')}
+        hint={replacementHint}
+        error={date.fieldState.error?.message}
+        value={date.field.value}
+        defaultDate={today}
+        maxDate={getMaxWeightDate(now, entry?.date)}
+        onChange={date.field.onChange}
+      />
+      <Column gap={10}>
+        <Button
+          label={t('common.save')}
+          disabled={isPending}
+          onPress={() => void handleSubmit(saveEntry)()}
+        />
+        {entry && (
+          <Button
+            variant="danger"
+            icon="trash-outline"
+            label={t('weight.sheet.delete')}
+            disabled={isPending}
+            onPress={() => deleteEntry(entry)}
+          />
+        )}
+      </Column>
+    </Sheet>
+  );
+}
