@@ -5,8 +5,8 @@ import type { BarcodeScannerProps, Camera } from '@/services/camera';
 
 import { FakePermission } from './FakePermission';
 
-/** Chobani plain nonfat Greek yogurt, in USDA's branded foods. */
-const SAMPLE_BARCODE = '894700010137';
+/** The vanilla whey protein powder of the fixture catalog. */
+const SAMPLE_BARCODE = '400000000039';
 
 function FakeBarcodeScanner({ onScan, style }: BarcodeScannerProps): ReactElement {
   const [text, setText] = useState('');

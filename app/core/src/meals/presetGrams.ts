@@ -4,9 +4,9 @@ import maxBy from 'lodash/maxBy';
 import { FOOD_GROUPS, type Food, type FoodGroup } from '../foods/food';
 import { sumNutrients } from '../foods/nutrients';
 import { findStaple } from '../foods/stapleCatalog';
-import { GRAMS_RANGE, type FoodEntry, type Meal } from '../plan/planDay';
+import { GRAMS_RANGE, type FoodEntry, type Meal, type MealItem } from '../plan/planDay';
 import { GRAMS_STEP, roundGrams } from '../plan/solvePortions';
-import { calculateMissingMacros, MACRO_TOLERANCE_G } from './mealGap';
+import { calculateMissingMacros, findMostLackingGroup, MACRO_TOLERANCE_G } from './mealGap';
 
 /** The most of one food that a preset proposes. */
 export const MAX_PROPOSED_GRAMS = 1000;
@@ -27,6 +27,15 @@ export interface FoodPreview<FoodType extends Food = Food> {
   excess: { macro: FoodGroup; grams: number } | null;
   /** The grams of the food's own macro that stay missing, or null within the tolerance. */
   shortfallG: number | null;
+}
+
+export function findReplacedItem({ meal, itemId }: MealSlot): MealItem | undefined {
+  return meal.items.find((item) => item.id === itemId);
+}
+
+/** Returns the group of the replaced item or, for an addition, the one that the meal lacks most. */
+export function getSlotGroup(slot: MealSlot): FoodGroup {
+  return findReplacedItem(slot)?.group ?? findMostLackingGroup(slot.meal);
 }
 
 function calculateUnroundedNeedG({ meal, itemId }: MealSlot, macro: FoodGroup): number {

@@ -22,7 +22,7 @@ import {
 import type { MealItem } from '../plan/planDay';
 import type { FoodPreferences } from '../profile';
 import { calculateMissingMacros, MACRO_TOLERANCE_G } from './mealGap';
-import { previewFood, type FoodPreview, type MealSlot } from './presetGrams';
+import { findReplacedItem, previewFood, type FoodPreview, type MealSlot } from './presetGrams';
 import { findSelection, isPreferredState, isSameFood } from './stapleStates';
 
 // A cost of 1 equals missing one macro by `MACRO_TOLERANCE_G`.
@@ -118,7 +118,7 @@ export function rankStaples(
   { group, foodPreferences, preferredFoodIds }: StapleRankingOptions,
 ): FoodPreview<Staple>[] {
   const { meal, itemId } = slot;
-  const replacedItem = meal.items.find((item) => item.id === itemId);
+  const replacedItem = findReplacedItem(slot);
   const replacedCategory = replacedItem && findStaple(replacedItem.foodId)?.category;
   // With a `group`, a shortfall of another macro is left to other items, and must not favor the
   // foods that happen to carry the most of it.

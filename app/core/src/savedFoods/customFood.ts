@@ -2,21 +2,26 @@ import mapValues from 'lodash/mapValues';
 import round from 'lodash/round';
 
 import { classifyFood } from '../foods/classifyFood';
-import type { Food } from '../foods/food';
+import type { Food, Nutrients } from '../foods/food';
 import { sumNutrients } from '../foods/nutrients';
 import { getLabelBasisGrams, type FoodLabel } from './foodLabel';
 import type { SavedFood } from './savedFood';
 
 const LABEL_DECIMAL_COUNT = 2;
 
+export function calculatePer100g(label: FoodLabel): Nutrients {
+  const { kcal, protein, carb, fat } = label;
+  const basisGrams = getLabelBasisGrams(label);
+  return mapValues({ kcal, protein, carb, fat }, (amount) => (amount * 100) / basisGrams);
+}
+
 /** Returns the food for a `label` that `foodLabelSchema` has parsed. To edit a food, reuse its id. */
 export function createCustomFood(
   label: FoodLabel,
   { id, barcode, cachedAt }: Pick<SavedFood, 'id' | 'barcode' | 'cachedAt'>,
 ): SavedFood {
-  const { kcal, protein, carb, fat, servingGrams, servingDescription } = label;
-  const basisGrams = getLabelBasisGrams(label);
-  const per100g = mapValues({ kcal, protein, carb, fat }, (amount) => (amount * 100) / basisGrams);
+  const { servingGrams, servingDescription } = label;
+  const per100g = calculatePer100g(label);
   return {
     id,
     name: label.name,

@@ -2,7 +2,7 @@ import differenceBy from 'lodash/differenceBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { isFoodAllowed, type Food } from '../foods';
-import type { MealSlot } from '../meals/presetGrams';
+import { findReplacedItem, type MealSlot } from '../meals/presetGrams';
 import { rankStaples, type StapleRankingOptions } from '../meals/rankStaples';
 import { isPreferredState, isSameFood } from '../meals/stapleStates';
 import {
@@ -48,7 +48,7 @@ export function listSuggestions(
   options: SuggestionOptions,
 ): SuggestionSection[] {
   const { slot, foodPreferences } = options;
-  const replacedItem = slot?.meal.items.find(({ id }) => id === slot.itemId);
+  const replacedItem = slot && findReplacedItem(slot);
   const sections: SuggestionSection[] = [];
 
   function isSuggestible(food: Food): boolean {

@@ -1,1 +1,18 @@
-export const barcode = {} as const;
+export const barcode = {
+  title: 'Scan barcode',
+  aim: 'Point the camera at the barcode',
+  aimHint: 'It scans by itself. Hold steady, about a hand away.',
+  found: 'Found',
+  use: 'Use this food',
+  unknown: "We don't have this one yet",
+  unknownHint: "Add it once from its label, and it's there every time you scan it.",
+  offline: "You're offline",
+  offlineHint: 'A new barcode needs a connection. You can add the food from its label instead.',
+  failed: "The lookup didn't respond",
+  failedHint: 'Try again, or add the food from its label.',
+  createFood: 'Add from label',
+  denied: 'Camera access is off',
+  deniedHint: "Turn it on in your phone's settings, or type the barcode's digits into the search.",
+  openSettings: 'Open settings',
+  searchInstead: 'Search instead',
+} as const;

@@ -1,0 +1,1 @@
+export { CustomFoodScreen as default } from '@/components/customFoods/CustomFoodScreen';
