@@ -2,7 +2,11 @@ import { createFoodCatalog } from '../../../../app/frontend/src/services/foodCat
 import { startStubServer } from '../../../../app/functions/src/testing/stubServer';
 
 describe("the app's client against the emulated function", () => {
-  const foodCatalog = createFoodCatalog('http://127.0.0.1:5001/demo-macrocycle/us-central1');
+  const functionsUrl = 'http://127.0.0.1:5001/demo-macrocycle/us-central1';
+  const foodCatalog = createFoodCatalog(functionsUrl);
+
+  // On a busy machine, the emulator's cold start can exceed the client's timeout.
+  beforeAll(() => fetch(`${functionsUrl}/foods`, { method: 'HEAD' }));
 
   test('searches the published fixture catalog', async () => {
     const foods = await foodCatalog.searchFoods({ q: 'crème', group: 'fat', staple: false });
