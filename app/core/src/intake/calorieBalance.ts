@@ -2,7 +2,7 @@ import type { PlanDay } from '../plan/planDay';
 import { isMealPending, sumEatenNutrients } from './intake';
 
 /** A food's own kcal differs from 4/4/9 by a few percent, so an exact match is not attainable. */
-const COMPLETED_DAY_TOLERANCE_SHARE = 0.05;
+export const COMPLETED_DAY_TOLERANCE_SHARE = 0.05;
 
 export interface CalorieBalance {
   status: 'under' | 'over' | 'onTarget';

@@ -1,4 +1,4 @@
-export { calculateEatenGap, projectDay, type DayGap } from './dayGap';
+export { projectDay, type DayGap } from './dayGap';
 export * from './editItems';
 export * from './fitMeal';
 export {
