@@ -1,22 +1,12 @@
-import type { Nutrients } from '../foods';
-import type { PlanDay } from '../plan';
 import { createProfile } from '../testing/createProfile';
+import { logQuickAdd } from '../testing/logQuickAdd';
 import { createChickenDay, markEaten, RICE_ID, updateMealAt } from '../testing/mealFixtures';
 import { calculateMealGap } from './mealGap';
 import { setMealSkipped } from './mealSchedule';
-import { createQuickAddEntry, quickAddSchema, upsertOffPlanEntry } from './offPlanEntries';
 import { rebalanceDay } from './rebalanceDay';
 
 const profile = createProfile();
 const day = createChickenDay({ eatenMealCount: 2 });
-
-function logQuickAdd(planDay: PlanDay, nutrients: Partial<Nutrients>): PlanDay {
-  const metadata = { id: `entry-${planDay.offPlanEntries.length}`, name: 'Snack' };
-  return upsertOffPlanEntry(
-    planDay,
-    createQuickAddEntry(quickAddSchema.parse(nutrients), metadata),
-  );
-}
 
 test('changes nothing on a day that is on target', () => {
   expect(rebalanceDay(day, profile)).toMatchObject({ day, mealFits: [] });
