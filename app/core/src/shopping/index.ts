@@ -1,1 +1,2 @@
+export * from './shoppingAmount';
 export * from './shoppingList';
