@@ -70,3 +70,11 @@ export async function ensureCurrentWeek(context: ActionContext): Promise<ActiveP
   if (!week || week.generationDate < weekStartDate) await generateWeek(context, weekStartDate);
   return activePlan;
 }
+
+/** Generates the week after the current one unless it is stored. */
+export async function ensureNextWeek(context: ActionContext): Promise<void> {
+  const { today } = await getActivePlan(context);
+  const weekStartDate = addDays(getWeekStartDate(today), DAYS_PER_WEEK);
+  const week = await readPlanWeek(context.connection, weekStartDate);
+  if (!week) await generateWeek(context, weekStartDate);
+}

@@ -22,6 +22,11 @@ export async function readPreviousPlanWeek(
   return week ?? null;
 }
 
+export async function readFirstPlanWeek(connection: SqlConnection): Promise<PlanWeek | null> {
+  const [week] = await readRows(connection, PLAN_WEEKS, 'ORDER BY startDate LIMIT 1');
+  return week ?? null;
+}
+
 export function writePlanWeeks(
   connection: SqlConnection,
   weeks: readonly PlanWeek[],

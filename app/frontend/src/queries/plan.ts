@@ -20,8 +20,11 @@ import {
   type MealEdit,
   type Revision,
 } from '@/actions/planEdits';
+import { ensureNextWeek } from '@/actions/planGeneration';
 import { hideToast } from '@/components/ui/toast';
 import { readPlanDays } from '@/db/plan';
+import { readFirstPlanWeek } from '@/db/planWeeks';
+import type { PlanWeek } from '@/db/tables';
 
 import { DATABASE_KEY, useActionMutation, useDatabaseQuery, type ActionMutation } from './database';
 
@@ -47,6 +50,17 @@ export function usePlanWeek(date: LocalDate): UseQueryResult<PlanDay[]> {
 /** Returns null if `date` has no plan. */
 export function usePlanDay(date: LocalDate): UseQueryResult<PlanDay | null> {
   return useWeekQuery(date, (days) => days.find((day) => day.date === date) ?? null);
+}
+
+export function useFirstPlanWeek(): UseQueryResult<PlanWeek | null> {
+  return useDatabaseQuery({
+    key: ['firstPlanWeek'],
+    read: ({ connection }) => readFirstPlanWeek(connection),
+  });
+}
+
+export function useEnsureNextWeek(): ActionMutation<void> {
+  return useActionMutation(ensureNextWeek);
 }
 
 // Each plan mutation hides the current toast, whose Undo would otherwise overwrite the mutation.

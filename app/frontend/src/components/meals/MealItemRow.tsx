@@ -1,11 +1,12 @@
 import type { MealItem } from '@macrocycle/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { FoodAmount } from '@/components/nutrition';
-import { CheckCircle, Column, Row, Text, Touchable } from '@/components/ui';
+import { CheckCircle, Column, Row, Touchable } from '@/components/ui';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
+
+import { FoodName } from './FoodName';
 
 interface MealItemRowProps {
   item: MealItem;
@@ -14,20 +15,11 @@ interface MealItemRowProps {
 }
 
 export function MealItemRow({ item, onToggle }: MealItemRowProps): ReactNode {
-  const { t } = useTranslation();
   const content = (
     <Row gap={14} style={styles.row}>
       {onToggle && <CheckCircle isChecked={item.eaten} color="success" />}
       <Column fill>
-        <Text variant="bodyStrong" color={item.eaten ? 'textMuted' : 'text'}>
-          {item.name}
-          {item.preparationState && (
-            <Text
-              variant="caption"
-              color="textMuted"
-            >{` ${t(`nutrition.preparationState.${item.preparationState}`)}`}</Text>
-          )}
-        </Text>
+        <FoodName food={item} isMuted={item.eaten} />
       </Column>
       <FoodAmount grams={item.grams} basisUnit={item.basisUnit} />
     </Row>

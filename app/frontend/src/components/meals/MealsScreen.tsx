@@ -1,44 +1,27 @@
-import { findNextMeal, isDayTracked, type LocalDate, type PlanDay } from '@macrocycle/core';
-import { useState, type ReactNode } from 'react';
+import type { LocalDate } from '@macrocycle/core';
+import { router } from 'expo-router';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LogFoodButton } from '@/components/offPlan/LogFoodButton';
-import { Banner, QueryContent, Screen, TabHeader } from '@/components/ui';
+import { RebalancePrompt } from '@/components/offPlan/RebalancePrompt';
+import { EmptyState, IconButton, QueryContent, Screen, TabHeader } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 import { useActivePlan } from '@/queries/activePlan';
-import { useCurrentTime } from '@/queries/currentTime';
 import { usePlanWeek } from '@/queries/plan';
 
 import { DateStrip } from './DateStrip';
-import { MealCard } from './MealCard';
+import { DayMeals } from './DayMeals';
+import { useDateSelection } from './useDateSelection';
+import type { ScrollRef } from './useScrollToNextMeal';
+import { WeekPager } from './WeekPager';
 
-function DayMeals({ day }: { day: PlanDay }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatter();
-  const { today } = useActivePlan();
-  const now = useCurrentTime();
-  const nextMeal = day.date === today ? findNextMeal(day, now)?.meal : undefined;
-  const isFuture = day.date > today;
-  return (
-    <>
-      {isFuture && (
-        <Banner
-          icon="calendar-outline"
-          message={t('meals.futureDay', { weekday: formatDate(day.date, 'weekday') })}
-        />
-      )}
-      {!isDayTracked(day) && <Banner message={t('meals.untrackedDay')} />}
-      {day.meals.map((meal) => (
-        <MealCard key={meal.id} meal={meal} isNext={meal === nextMeal} isFuture={isFuture} />
-      ))}
-    </>
-  );
-}
-
-function DaySelection({ initialDate }: { initialDate: LocalDate }): ReactNode {
+function PlanBrowser({ today }: { today: LocalDate }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatter();
-  const [selectedDate, setSelectedDate] = useState(initialDate);
+  const scrollRef: ScrollRef = useRef(null);
+  const selection = useDateSelection(today);
+  const { selectedDate, weekOffset, selectDate } = selection;
   const weekQuery = usePlanWeek(selectedDate);
   const day = weekQuery.data?.find(({ date }) => date === selectedDate);
   const overline = day
@@ -46,25 +29,46 @@ function DaySelection({ initialDate }: { initialDate: LocalDate }): ReactNode {
         dayType: t(`nutrition.dayType.${day.dayType}`),
         kcal: formatNumber(day.kcal),
       })
-    : formatDate(selectedDate, 'weekdayMonthDay');
+    : formatDate(selectedDate, 'full');
+
+  const actions = (
+    <>
+      <IconButton
+        icon="cart-outline"
+        label={t('shopping.title')}
+        onPress={() =>
+          router.navigate(weekOffset > 0 ? '/shopping-list?week=next' : '/shopping-list')
+        }
+      />
+      <LogFoodButton date={selectedDate} disabled={!day || selectedDate > today} />
+    </>
+  );
   return (
     <Screen
+      scrollRef={scrollRef}
       header={
         <>
-          <TabHeader
-            title={t('tabs.meals')}
-            overline={overline}
-            actions={<LogFoodButton date={selectedDate} disabled={selectedDate > initialDate} />}
-          />
-          <DateStrip
-            days={weekQuery.data ?? []}
-            selectedDate={selectedDate}
-            onSelect={setSelectedDate}
-          />
+          <TabHeader title={t('tabs.meals')} overline={overline} actions={actions} />
+          <WeekPager selection={selection} />
+          <DateStrip days={weekQuery.data ?? []} selection={selection} />
+          {day?.date === today && <RebalancePrompt day={day} />}
         </>
       }
     >
-      <QueryContent query={weekQuery}>{() => day && <DayMeals day={day} />}</QueryContent>
+      <QueryContent query={weekQuery}>
+        {() =>
+          day ? (
+            <DayMeals key={day.date} day={day} scrollRef={scrollRef} />
+          ) : (
+            <EmptyState
+              icon="calendar-outline"
+              title={t('meals.noPlan.title')}
+              description={t('meals.noPlan.description')}
+              action={{ label: t('meals.noPlan.action'), onPress: () => selectDate(today) }}
+            />
+          )
+        }
+      </QueryContent>
     </Screen>
   );
 }
@@ -72,5 +76,5 @@ function DaySelection({ initialDate }: { initialDate: LocalDate }): ReactNode {
 export function MealsScreen(): ReactNode {
   const { today } = useActivePlan();
   // The key resets the selection when the plan date advances.
-  return <DaySelection key={today} initialDate={today} />;
+  return <PlanBrowser key={today} today={today} />;
 }

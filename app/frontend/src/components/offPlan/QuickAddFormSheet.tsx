@@ -21,6 +21,7 @@ import {
   Sheet,
   Text,
   TextField,
+  useCooldown,
   useTheme,
 } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
@@ -36,8 +37,10 @@ import {
 
 const MAX_NAME_LENGTH = 60;
 
+type QuickAddControl = Control<QuickAddFormValues, unknown, QuickAddFormOutput>;
+
 interface NutrientFieldProps {
-  control: Control<QuickAddFormValues, unknown, QuickAddFormOutput>;
+  control: QuickAddControl;
   nutrient: keyof Nutrients;
 }
 
@@ -65,6 +68,21 @@ function NutrientField({ control, nutrient }: NutrientFieldProps): ReactNode {
   );
 }
 
+function NameField({ control }: { control: QuickAddControl }): ReactNode {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'name' });
+  return (
+    <TextField
+      label={t('offPlan.quickAdd.name')}
+      placeholder={t('offPlan.quickAdd.namePlaceholder')}
+      maxLength={MAX_NAME_LENGTH}
+      returnKeyType="done"
+      value={field.value}
+      onChangeText={field.onChange}
+    />
+  );
+}
+
 interface QuickAddFormSheetProps {
   /** The quick-add to edit. Omitted for a new one. */
   entry?: FoodEntry;
@@ -76,7 +94,8 @@ export function QuickAddFormSheet({ entry, onSave, onClose }: QuickAddFormSheetP
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const { nativeControls } = useServices();
-  // One id per sheet makes a double tap save the same entry twice.
+  const { isCoolingDown, startCooldown } = useCooldown();
+  // With one id per sheet, a repeated save stores one entry.
   const [id] = useState(() => entry?.id ?? new Date().toISOString());
   const [presentationCount, setPresentationCount] = useState(1);
   const { control, handleSubmit } = useForm({
@@ -84,10 +103,10 @@ export function QuickAddFormSheet({ entry, onSave, onClose }: QuickAddFormSheetP
     defaultValues: entry ? toFormValues(entry) : EMPTY_FORM_VALUES,
   });
   const { isDirty } = useFormState({ control });
-  const { field: nameField } = useController({ control, name: 'name' });
   const title = t('offPlan.quickAdd.title');
 
   function saveEntry({ name, nutrients }: QuickAddFormOutput): void {
+    startCooldown();
     onSave(createQuickAddEntry(nutrients, { id, name: name || title }));
   }
 
@@ -113,16 +132,10 @@ export function QuickAddFormSheet({ entry, onSave, onClose }: QuickAddFormSheetP
           {t('offPlan.quickAdd.macrosHint')}
         </Text>
       </Column>
-      <TextField
-        label={t('offPlan.quickAdd.name')}
-        placeholder={t('offPlan.quickAdd.namePlaceholder')}
-        maxLength={MAX_NAME_LENGTH}
-        returnKeyType="done"
-        value={nameField.value}
-        onChangeText={nameField.onChange}
-      />
+      <NameField control={control} />
       <Button
         label={t(entry ? 'common.save' : 'offPlan.quickAdd.log')}
+        disabled={isCoolingDown}
         onPress={() => void handleSubmit(saveEntry)()}
       />
     </Sheet>

@@ -5,12 +5,23 @@ import {
   toMacros,
   type PlanDay,
 } from '@macrocycle/core';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { DayTypeBadge, MacroBar } from '@/components/nutrition';
-import { Card, Column, Figure, ProgressRing, Row, Text, useTheme } from '@/components/ui';
+import {
+  Card,
+  Column,
+  Figure,
+  Icon,
+  ProgressRing,
+  Row,
+  Text,
+  Touchable,
+  useTheme,
+} from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 
 import { Countdown } from './Countdown';
@@ -32,40 +43,49 @@ export function CalorieCard({ day }: { day: PlanDay }): ReactNode {
   const targets = toMacros(day);
 
   return (
-    <Card>
-      <Row wrap justify="space-between">
-        <DayTypeBadge dayType={day.dayType} />
-        <Countdown />
-      </Row>
-      <Row gap={18} wrap={isLargeText} justify="center">
-        <ProgressRing
-          fraction={isOnTarget ? 1 : eatenKcal / day.kcal}
-          size={ringSize}
-          strokeWidth={12}
-          color={isOnTarget ? 'success' : 'accent'}
-        >
-          <Column accessible align="center" style={styles.ringLabel}>
-            <Figure
-              size={Math.min(42, ringSize * 0.3)}
-              value={formatNumber(isOnTarget ? eatenKcal : gapKcal)}
-            />
-            <Text variant="caption" color="textMuted" align="center" style={styles.ringCaption}>
-              {t(`summary.calorieStatus.${status}`)}
-            </Text>
+    <Touchable onPress={() => router.navigate('/plan')}>
+      <Card>
+        <Row wrap justify="space-between">
+          <DayTypeBadge dayType={day.dayType} />
+          <Countdown />
+        </Row>
+        <Row gap={18} wrap={isLargeText} justify="center">
+          <ProgressRing
+            fraction={isOnTarget ? 1 : eatenKcal / day.kcal}
+            size={ringSize}
+            strokeWidth={12}
+            color={isOnTarget ? 'success' : 'accent'}
+          >
+            <Column accessible align="center" style={styles.ringLabel}>
+              <Figure
+                size={Math.min(42, ringSize * 0.3)}
+                value={formatNumber(isOnTarget ? eatenKcal : gapKcal)}
+              />
+              <Text variant="caption" color="textMuted" align="center" style={styles.ringCaption}>
+                {t(`summary.calorieStatus.${status}`)}
+              </Text>
+            </Column>
+          </ProgressRing>
+          <Column gap={12} fill={!isLargeText} style={isLargeText && styles.fullWidth}>
+            {FOOD_GROUPS.map((macro) => (
+              <MacroBar key={macro} macro={macro} totalG={eaten[macro]} targetG={targets[macro]} />
+            ))}
           </Column>
-        </ProgressRing>
-        <Column gap={12} fill={!isLargeText} style={isLargeText && styles.fullWidth}>
-          {FOOD_GROUPS.map((macro) => (
-            <MacroBar key={macro} macro={macro} totalG={eaten[macro]} targetG={targets[macro]} />
-          ))}
-        </Column>
-      </Row>
-    </Card>
+        </Row>
+        <Row gap={2} justify="flex-end" style={styles.link}>
+          <Text variant="captionStrong" size={14} color="accentText">
+            {t('summary.yourPlan')}
+          </Text>
+          <Icon name="chevron-forward" size={16} color="accentText" />
+        </Row>
+      </Card>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   ringLabel: { maxWidth: '76%' },
   ringCaption: { marginTop: -4 },
+  link: { marginVertical: -4, marginRight: -4 },
   fullWidth: { width: '100%' },
 });

@@ -1,10 +1,19 @@
-import { MINUTES_PER_HOUR, type NextMeal } from '@macrocycle/core';
+import {
+  calculateMealGap,
+  isMealPending,
+  MINUTES_PER_HOUR,
+  type Meal,
+  type MealItem,
+  type NextMeal,
+} from '@macrocycle/core';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { GapNote } from '@/components/meals/GapNote';
+import { TrainingLabel } from '@/components/meals/TrainingLabel';
 import { useEatMeal } from '@/components/meals/useEatMeal';
 import { FoodAmount, FoodIcon, PortionCaption, TimeFigure } from '@/components/nutrition';
 import {
@@ -13,9 +22,11 @@ import {
   Card,
   CheckCircle,
   Column,
+  Icon,
   Overline,
   Row,
   Text,
+  Touchable,
   useCooldown,
 } from '@/components/ui';
 
@@ -28,47 +39,66 @@ function formatDuration(t: TFunction, minuteCount: number): string {
     : t('units.hoursAndMinutes', { hours, minutes });
 }
 
-interface NextMealCardProps {
-  nextMeal: NextMeal;
-  mealCount: number;
+function ItemRow({ item }: { item: MealItem }): ReactNode {
+  return (
+    <Row gap={12}>
+      <FoodIcon foodId={item.foodId} group={item.group} />
+      <Column fill>
+        <Text variant="bodyStrong" color={item.eaten ? 'textMuted' : 'text'}>
+          {item.name}
+        </Text>
+        <PortionCaption entry={item} />
+      </Column>
+      {item.eaten && <CheckCircle isChecked color="success" />}
+      <FoodAmount grams={item.grams} basisUnit={item.basisUnit} />
+    </Row>
+  );
 }
 
-export function NextMealCard({ nextMeal, mealCount }: NextMealCardProps): ReactNode {
+interface NextMealCardProps {
+  nextMeal: NextMeal;
+  /** All meals of the day. */
+  meals: readonly Meal[];
+}
+
+export function NextMealCard({ nextMeal, meals }: NextMealCardProps): ReactNode {
   const { t } = useTranslation();
   const eatMeal = useEatMeal();
   const { isCoolingDown, startCooldown } = useCooldown();
   const { meal, status, minutesUntilDue, earlierPendingCount } = nextMeal;
+  const firstPendingMeal = meals.find(isMealPending) ?? meal;
 
   return (
     <Card isHighlighted={status !== 'upcoming'}>
-      <Row wrap justify="space-between">
-        <Column style={styles.heading}>
-          <Overline>{t('summary.nextMeal.title', { number: meal.index + 1, mealCount })}</Overline>
-          <TimeFigure time={meal.time} size={32} />
-        </Column>
-        <Badge
-          color="accentText"
-          icon={status === 'overdue' ? 'alert-circle-outline' : 'time-outline'}
-          label={t(`summary.nextMeal.${status}`, {
-            duration: formatDuration(t, Math.abs(minutesUntilDue)),
-          })}
-        />
-      </Row>
-      <Column gap={8}>
-        {meal.items.map((item) => (
-          <Row key={item.id} gap={12}>
-            <FoodIcon foodId={item.foodId} group={item.group} />
-            <Column fill>
-              <Text variant="bodyStrong" color={item.eaten ? 'textMuted' : 'text'}>
-                {item.name}
-              </Text>
-              <PortionCaption entry={item} />
+      <Touchable
+        accessibilityHint={t('summary.nextMeal.openHint')}
+        onPress={() => router.navigate(`/meal/${meal.id}`)}
+        style={styles.details}
+      >
+        <Row gap={4}>
+          <Row fill wrap justify="space-between">
+            <Column style={styles.heading}>
+              <Overline>
+                {t('summary.nextMeal.title', { number: meal.index + 1, mealCount: meals.length })}
+              </Overline>
+              <TimeFigure time={meal.time} size={32} />
+              <TrainingLabel meal={meal} />
             </Column>
-            {item.eaten && <CheckCircle isChecked color="success" />}
-            <FoodAmount grams={item.grams} basisUnit={item.basisUnit} />
+            <Badge
+              color="accentText"
+              icon={status === 'overdue' ? 'alert-circle-outline' : 'time-outline'}
+              label={t(`summary.nextMeal.${status}`, {
+                duration: formatDuration(t, Math.abs(minutesUntilDue)),
+              })}
+            />
           </Row>
+          <Icon name="chevron-forward" color="textMuted" />
+        </Row>
+        {meal.items.map((item) => (
+          <ItemRow key={item.id} item={item} />
         ))}
-      </Column>
+        <GapNote macros={calculateMealGap(meal).macros} />
+      </Touchable>
       <Button
         icon="checkmark"
         label={t('nutrition.markMealEaten')}
@@ -84,7 +114,7 @@ export function NextMealCard({ nextMeal, mealCount }: NextMealCardProps): ReactN
           isCompact
           style={styles.link}
           label={t('summary.nextMeal.earlierPending', { count: earlierPendingCount })}
-          onPress={() => router.navigate('/meals')}
+          onPress={() => router.navigate(`/meal/${firstPendingMeal.id}`)}
         />
       )}
     </Card>
@@ -92,6 +122,7 @@ export function NextMealCard({ nextMeal, mealCount }: NextMealCardProps): ReactN
 }
 
 const styles = StyleSheet.create({
+  details: { gap: 8 },
   heading: { flexShrink: 1 },
   link: { marginVertical: -10 },
 });

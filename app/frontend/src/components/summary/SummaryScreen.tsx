@@ -8,6 +8,7 @@ import { GoalDateCard } from '@/components/goalResult/GoalDateCard';
 import { LatestInsights } from '@/components/insights/LatestInsights';
 import { SafetyLimitBanner } from '@/components/nutrition';
 import { LogFoodButton } from '@/components/offPlan/LogFoodButton';
+import { RebalancePrompt } from '@/components/offPlan/RebalancePrompt';
 import { ReminderOfferCard } from '@/components/reminders/ReminderOfferCard';
 import { QueryContent, Screen, TabHeader } from '@/components/ui';
 import { WeighInCard } from '@/components/weight/WeighInCard';
@@ -27,8 +28,9 @@ function DayCards({ day }: { day: PlanDay }): ReactNode {
     <>
       <CalorieCard day={day} />
       <SafetyLimitBanner energyPlan={calculateEnergyPlan({ profile, weightKg, date: day.date })} />
+      <RebalancePrompt day={day} />
       {nextMeal ? (
-        <NextMealCard nextMeal={nextMeal} mealCount={day.meals.length} />
+        <NextMealCard nextMeal={nextMeal} meals={day.meals} />
       ) : (
         <DayCompleteCard day={day} />
       )}

@@ -1,6 +1,37 @@
 export const offPlan = {
   logFood: 'Log food',
   logged: '{{name}} logged',
+  title: 'Off plan',
+  updated: '{{name}} updated',
+  removed: '{{name}} removed',
+  remove: 'Remove {{name}}',
+  editHint: 'Edits this entry',
+  rebalance: {
+    title: 'Rebalance the rest of today',
+    reason: {
+      over: "You're on course for {{kcal}} kcal over.",
+      short: "You're on course for {{kcal}} kcal under.",
+      onTarget: 'Your calories fit, but your macros are off.',
+    },
+    dayTotal: 'Today would end at',
+    change: 'From {{previous}} to {{value}} {{unit}}',
+    result: {
+      over: 'Still {{kcal}} kcal over',
+      short: 'Still {{kcal}} kcal under',
+      onTarget: 'Calories on target',
+    },
+    explanation: {
+      over: "No meal shrinks below half, and there's no need to make up for it tomorrow.",
+      short: "No meal more than doubles, and there's no need to make up for it tomorrow.",
+      onTarget: "Your protein is protected, and tomorrow doesn't change.",
+    },
+    earlierPending_one:
+      "This counts {{count}} earlier meal that isn't logged. Skip it if you missed it.",
+    earlierPending_other:
+      "This counts {{count}} earlier meals that aren't logged. Skip any that you missed.",
+    apply: 'Update my meals',
+    applied: 'Rest of today rebalanced',
+  },
   quickAdd: {
     title: 'Quick add',
     calories: 'Calories',

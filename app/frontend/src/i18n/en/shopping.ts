@@ -1,1 +1,38 @@
-export const shopping = {} as const;
+export const shopping = {
+  title: 'Shopping list',
+  weekLabel: 'Week to shop for',
+  week: { current: 'Rest of this week', next: 'Next week' },
+  section: {
+    produce: 'Produce',
+    meatAndFish: 'Meat and fish',
+    dairyAndEggs: 'Dairy and eggs',
+    refrigerated: 'Refrigerated',
+    bakery: 'Bakery',
+    pantry: 'Pantry',
+    frozen: 'Frozen',
+    supplements: 'Supplements',
+    other: 'Other',
+  },
+  unit: { g: 'g', kg: 'kg', ml: 'ml', l: 'L', oz: 'oz', lb: 'lb' },
+  progress: '{{tickedCount}} of {{itemCount}} in your cart',
+  complete: 'You have everything',
+  clearTicks: 'Untick all',
+  ticksCleared: 'All items unticked',
+  share: 'Share list',
+  shareRemaining: "Share what's left",
+  shareFailed: "The list couldn't be shared. Try again.",
+  shareTitle: 'Shopping list, {{dateRange}}',
+  shareLine: '- {{food}}: {{amount}}',
+  empty: {
+    current: {
+      title: 'Nothing left to buy this week',
+      description: 'Every meal through Sunday is taken care of.',
+      action: 'Shop for next week',
+    },
+    next: {
+      title: 'Nothing to buy for next week yet',
+      description: "Its foods appear here once it's planned.",
+      action: 'Plan next week',
+    },
+  },
+} as const;

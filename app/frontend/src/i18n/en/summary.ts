@@ -7,9 +7,11 @@ export const summary = {
     competition: 'to your show',
     event: 'to your event',
   },
+  yourPlan: 'Your plan',
   calorieStatus: { under: 'kcal left', over: 'kcal over', onTarget: 'kcal, on target' },
   nextMeal: {
     title: 'Next · Meal {{number}} of {{mealCount}}',
+    openHint: 'Opens this meal',
     upcoming: 'in {{duration}}',
     due: 'Now',
     overdue: 'Due {{duration}} ago',

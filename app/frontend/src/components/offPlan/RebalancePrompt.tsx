@@ -1,0 +1,93 @@
+import {
+  findRebalanceOffer,
+  getMeal,
+  replaceMeals,
+  type PlanDay,
+  type RebalanceOffer,
+} from '@macrocycle/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card, Column, hideToast, Icon, Text, Touchable, useTheme } from '@/components/ui';
+import { useFormatter } from '@/i18n/useFormatter';
+import { useActivePlan } from '@/queries/activePlan';
+import { useCurrentTime } from '@/queries/currentTime';
+
+import { RebalanceSheet } from './RebalanceSheet';
+import { useUndoableDayEdit } from './useUndoableDayEdit';
+
+interface OfferCardProps {
+  day: PlanDay;
+  offer: RebalanceOffer;
+}
+
+function OfferCard({ day, offer }: OfferCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const { isLargeText } = useTheme();
+  const applyEdit = useUndoableDayEdit();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { kcalStatus, gapKcal } = offer.before;
+
+  function openSheet(): void {
+    // The toast of the entry that caused the offer would cover the preview.
+    hideToast();
+    setIsSheetOpen(true);
+  }
+
+  function applyOffer(): void {
+    const rebalancedMeals = offer.mealFits.map(({ meal }) => meal);
+    const previousMeals = rebalancedMeals.map(({ id }) => getMeal(day, id));
+    setIsSheetOpen(false);
+    applyEdit({
+      date: day.date,
+      edit: (storedDay) => replaceMeals(storedDay, rebalancedMeals),
+      revert: (storedDay) => replaceMeals(storedDay, previousMeals),
+      message: t('offPlan.rebalance.applied'),
+    });
+  }
+
+  return (
+    <>
+      <Touchable onPress={openSheet}>
+        <Card isHighlighted style={styles.card}>
+          {!isLargeText && (
+            <Icon name={{ material: 'scale-balance' }} size={22} color="accentText" />
+          )}
+          <Column fill>
+            <Text variant="bodyStrong" size={15}>
+              {t('offPlan.rebalance.title')}
+            </Text>
+            {!isLargeText && (
+              <Text variant="caption" color="textMuted">
+                {t(`offPlan.rebalance.reason.${kcalStatus}`, { kcal: formatNumber(gapKcal) })}
+              </Text>
+            )}
+          </Column>
+          <Icon name="chevron-forward" color="accentText" />
+        </Card>
+      </Touchable>
+      {isSheetOpen && (
+        <RebalanceSheet offer={offer} onApply={applyOffer} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+/** Offers to rebalance `day`, which must be today. Renders nothing if that would not help. */
+export function RebalancePrompt({ day }: { day: PlanDay }): ReactNode {
+  const { profile } = useActivePlan();
+  const offer = findRebalanceOffer(day, profile, useCurrentTime());
+  return offer && <OfferCard day={day} offer={offer} />;
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: 9,
+    paddingHorizontal: 12,
+  },
+});
