@@ -1,43 +1,41 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
 
 import { entitlementSchema, type Entitlement } from '@/services/billing';
 import { useServices } from '@/services/services';
 
 import { useCurrentTime } from './currentTime';
+import { useSecureItemQuery, useUpdateSecureItem, type SecureItem } from './secureStorage';
 
-const ENTITLEMENT_KEY = 'entitlement';
+const ENTITLEMENT_ITEM: SecureItem<Entitlement> = { key: 'entitlement', schema: entitlementSchema };
 
 export function useEntitlementQuery(): UseQueryResult<Entitlement | null> {
-  const { secureStorage } = useServices();
-  return useQuery({
-    queryKey: [ENTITLEMENT_KEY],
-    queryFn: async () => {
-      const json = await secureStorage.getItem(ENTITLEMENT_KEY);
-      return json === null ? null : entitlementSchema.nullable().parse(JSON.parse(json));
-    },
-    staleTime: Infinity,
-  });
+  return useSecureItemQuery(ENTITLEMENT_ITEM);
+}
+
+/** Returns null if there is no entitlement or it has expired. */
+export function useActiveEntitlement(): Entitlement | null {
+  const { data: entitlement } = useEntitlementQuery();
+  const now = useCurrentTime();
+  if (!entitlement?.active) return null;
+  const isExpired = entitlement.expiresAt !== null && now >= new Date(entitlement.expiresAt);
+  return isExpired ? null : entitlement;
 }
 
 /** Returns whether the user has Macrocycle Pro now. */
 export function useIsEntitled(): boolean {
-  const { data: entitlement } = useEntitlementQuery();
-  const now = useCurrentTime();
-  if (!entitlement?.active) return false;
-  return entitlement.expiresAt === null || now < new Date(entitlement.expiresAt);
+  return useActiveEntitlement() !== null;
+}
+
+/** A failed write loses no purchase, because the store reports it again on the next launch. */
+export function useSaveEntitlement(): (entitlement: Entitlement | null) => Promise<void> {
+  const updateEntitlement = useUpdateSecureItem(ENTITLEMENT_ITEM);
+  return useCallback((entitlement) => updateEntitlement(() => entitlement), [updateEntitlement]);
 }
 
 /** Stores each entitlement that the store reports. */
 export function useEntitlementSync(): void {
-  const { billing, secureStorage } = useServices();
-  const queryClient = useQueryClient();
-  useEffect(
-    () =>
-      billing.onEntitlementChange(async (entitlement) => {
-        await secureStorage.setItem(ENTITLEMENT_KEY, JSON.stringify(entitlement));
-        queryClient.setQueryData([ENTITLEMENT_KEY], entitlement);
-      }),
-    [billing, secureStorage, queryClient],
-  );
+  const { billing } = useServices();
+  const saveEntitlement = useSaveEntitlement();
+  useEffect(() => billing.onEntitlementChange(saveEntitlement), [billing, saveEntitlement]);
 }
