@@ -12,7 +12,8 @@ import {
 import type { SecureStorage } from '@/services/secureStorage';
 
 const LAST_PURCHASE_KEY = 'fake-billing.last-purchase';
-const UNAVAILABLE_MESSAGE = 'FakeBilling.outcome is "unavailable"';
+
+export const SLOW_RESPONSE_MS = 30_000;
 
 const PRODUCTS: Product[] = [
   { id: PRODUCT_IDS.monthly, price: 9.99, currencyCode: 'USD', displayPrice: '$9.99' },
@@ -23,25 +24,28 @@ type EntitlementListener = (entitlement: Entitlement | null) => void;
 
 /** A store that charges nothing. `storage` holds its last purchase, as a store account would. */
 export class FakeBilling implements Billing {
-  /** The result of every purchase; `unavailable` makes all the other calls fail as well. */
-  outcome: PurchaseResult['status'] | 'unavailable' = 'success';
+  /**
+   * The result of every purchase. With `unavailable` every call fails, and with `slow` every call
+   * succeeds after `SLOW_RESPONSE_MS`.
+   */
+  outcome: PurchaseResult['status'] | 'unavailable' | 'slow' = 'success';
   private readonly listeners = new Set<EntitlementListener>();
 
   constructor(private readonly storage: SecureStorage) {}
 
   async getProducts(): Promise<Product[]> {
-    if (this.outcome === 'unavailable') throw new Error(UNAVAILABLE_MESSAGE);
+    await this.simulateRequest();
     return PRODUCTS;
   }
 
   async purchase(productId: string): Promise<PurchaseResult> {
-    if (this.outcome === 'unavailable') throw new Error(UNAVAILABLE_MESSAGE);
-    if (this.outcome !== 'success') return { status: this.outcome };
-    return { status: 'success', entitlement: await this.recordPurchase(productId) };
+    const status = await this.simulateRequest();
+    if (status !== 'success') return { status };
+    return { status, entitlement: await this.recordPurchase(productId) };
   }
 
   async restore(): Promise<RestoreResult> {
-    if (this.outcome === 'unavailable') throw new Error(UNAVAILABLE_MESSAGE);
+    await this.simulateRequest();
     const entitlement = await this.readUnexpiredPurchase();
     return entitlement ? { status: 'success', entitlement } : { status: 'notFound' };
   }
@@ -63,6 +67,14 @@ export class FakeBilling implements Billing {
   async simulateRefund(): Promise<void> {
     await this.storage.deleteItem(LAST_PURCHASE_KEY);
     await this.notifyListeners();
+  }
+
+  /** Fails or waits as `outcome` specifies, then returns the status of a purchase. */
+  private async simulateRequest(): Promise<PurchaseResult['status']> {
+    if (this.outcome === 'unavailable') throw new Error('FakeBilling.outcome is "unavailable"');
+    if (this.outcome !== 'slow') return this.outcome;
+    await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
+    return 'success';
   }
 
   private async recordPurchase(productId: string): Promise<Entitlement> {

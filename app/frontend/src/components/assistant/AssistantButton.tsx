@@ -1,5 +1,19 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui';
+import { useIsEntitled } from '@/queries/entitlement';
 
 export function AssistantButton(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const isEntitled = useIsEntitled();
+  return (
+    <IconButton
+      icon={{ material: 'robot-outline' }}
+      color="accentText"
+      label={t('assistant.title')}
+      onPress={() => router.navigate(isEntitled ? '/assistant' : '/paywall?next=/assistant')}
+    />
+  );
 }

@@ -1,1 +1,43 @@
-export const assistant = {} as const;
+export const assistant = {
+  title: 'Assistant',
+  remaining_zero: 'No messages left today',
+  remaining_one: '{{count}} message left today',
+  remaining_other: '{{count}} messages left today',
+  medicalNote: 'General nutrition help, not medical advice.',
+  empty: {
+    title: 'Ask about your plan',
+    description:
+      "Each question is sent to an AI model with a summary of your profile, today's meals, your weight trend and your last few messages.",
+  },
+  starters: {
+    remaining: 'What is left today?',
+    nextMeal: 'What should I eat next?',
+    progress: 'Am I on track?',
+    swap: 'What can I swap in my next meal?',
+  },
+  today: 'Today',
+  speakers: { user: 'You: {{text}}', assistant: 'Assistant: {{text}}' },
+  typing: 'The assistant is typing',
+  notSent: 'Not sent',
+  inputLabel: 'Message',
+  placeholder: 'Ask a question',
+  send: 'Send',
+  characterCount: '{{length}} / {{maxLength}}',
+  tooLong: 'Too long to send: {{length}} / {{maxLength}}',
+  offline: "You're offline. Messages need a connection.",
+  limitReached: "You've used today's {{limit}} messages. You can ask again after midnight.",
+  serverLimitReached: 'This subscription has reached its daily limit. Try again tomorrow.',
+  menu: 'Conversation options',
+  clear: {
+    action: 'Clear conversation',
+    title: 'Clear this conversation?',
+    message: "Every message is deleted from this phone. This can't be undone.",
+    confirm: 'Clear',
+  },
+  discard: {
+    title: 'Discard your message?',
+    message: "You haven't sent it yet.",
+    confirm: 'Discard',
+    cancel: 'Keep writing',
+  },
+} as const;

@@ -1,1 +1,61 @@
-export const paywall = {} as const;
+export const paywall = {
+  title: 'Macrocycle Pro',
+  tagline: 'A second pair of eyes on every week of your diet.',
+  benefits: {
+    assistant: {
+      title: 'An assistant that knows your plan',
+      description: 'Up to {{limit}} questions a day.',
+    },
+    insights: {
+      title: 'Insights from your own progress',
+      description: 'Know when you lose too fast or stall.',
+    },
+    checkIn: {
+      title: 'A weekly check-in',
+      description: 'Calories adjusted to your real results.',
+    },
+  },
+  periods: {
+    label: 'Billing period',
+    monthly: {
+      title: 'Monthly',
+      description: 'Billed each month',
+      subscribe: 'Subscribe for {{price}} a month',
+      renewal: 'Renews at {{price}} a month until you cancel in {{store}}.',
+    },
+    yearly: {
+      title: 'Yearly',
+      description: '{{price}} a month',
+      subscribe: 'Subscribe for {{price}} a year',
+      renewal: 'Renews at {{price}} a year until you cancel in {{store}}.',
+    },
+  },
+  saving: 'Save {{percent}}%',
+  freeFeatures: 'Your plan and meals stay free.',
+  terms: 'Terms',
+  privacy: 'Privacy',
+  restore: 'Restore',
+  loadingPrices: 'Getting prices',
+  waitingForStore: 'Waiting for {{store}}',
+  stores: { apple: 'the App Store', google: 'Google Play' },
+  pricesUnavailable: "We can't reach {{store}} for prices. Check your connection and try again.",
+  status: {
+    success: 'Macrocycle Pro is active.',
+    pending: 'Your purchase is waiting for approval. Pro unlocks as soon as it goes through.',
+    refused: "The purchase didn't go through. Check your payment method in {{store}}.",
+    notFound: 'No subscription to restore. Check which account is signed in to {{store}}.',
+    unavailable: "We can't reach {{store}}. Check your connection and try again.",
+    receiptRejected: "We couldn't confirm your subscription. Restore it or subscribe again.",
+  },
+  subscription: {
+    title: 'Subscription',
+    active: 'Active',
+    upgrade: 'Get Macrocycle Pro',
+    upgradeHint: 'Assistant, insights and weekly check-in',
+    paidUntil: '{{period}} · paid until {{date}}',
+    restore: 'Restore purchases',
+    manage: 'Manage subscription',
+    manageHint: 'Change or cancel in {{store}}',
+    manageFailed: "That page didn't open. Look for Subscriptions in {{store}}.",
+  },
+} as const;

@@ -1,0 +1,113 @@
+import { DAILY_MESSAGE_LIMIT, MAX_MESSAGE_LENGTH } from '@macrocycle/core';
+import { usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Banner, Column, IconButton, Row, Text, TextInput, useTheme } from '@/components/ui';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
+import { useFormatter } from '@/i18n/useFormatter';
+import { useIsOnline } from '@/queries/network';
+import { useServices } from '@/services/services';
+
+/** The message length from which the character counter is shown. */
+const COUNTER_MIN_LENGTH = 800;
+
+function CharacterCounter({ length }: { length: number }): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const isTooLong = length > MAX_MESSAGE_LENGTH;
+  return (
+    <Text
+      role={isTooLong ? 'alert' : undefined}
+      variant="caption"
+      color={isTooLong ? 'danger' : 'textMuted'}
+      align="right"
+    >
+      {t(isTooLong ? 'assistant.tooLong' : 'assistant.characterCount', {
+        length: formatNumber(length),
+        maxLength: formatNumber(MAX_MESSAGE_LENGTH),
+      })}
+    </Text>
+  );
+}
+
+interface ComposerProps {
+  canSend: boolean;
+  isLimitReached: boolean;
+  onSend: (text: string, onSaved: () => void) => void;
+}
+
+export function Composer({ canSend, isLimitReached, onSend }: ComposerProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { nativeControls } = useServices();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const [draft, setDraft] = useState('');
+  const text = draft.trim();
+  // The input has no maxLength, which would silently truncate pasted text.
+  const isTooLong = text.length > MAX_MESSAGE_LENGTH;
+
+  usePreventRemove(text !== '', async ({ data }) => {
+    const isConfirmed = await nativeControls.requestConfirmation({
+      title: t('assistant.discard.title'),
+      message: t('assistant.discard.message'),
+      confirmLabel: t('assistant.discard.confirm'),
+      cancelLabel: t('assistant.discard.cancel'),
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+
+  return (
+    <Column gap={8} style={styles.composer}>
+      {isLimitReached && (
+        <Banner
+          icon="moon-outline"
+          message={t('assistant.limitReached', { limit: DAILY_MESSAGE_LIMIT })}
+        />
+      )}
+      {!isLimitReached && !isOnline && (
+        <Banner icon="cloud-offline-outline" message={t('assistant.offline')} />
+      )}
+      {text.length >= COUNTER_MIN_LENGTH && <CharacterCounter length={text.length} />}
+      <Row align="flex-end">
+        <TextInput
+          multiline
+          aria-label={t('assistant.inputLabel')}
+          placeholder={t('assistant.placeholder')}
+          value={draft}
+          onChangeText={setDraft}
+          style={[
+            styles.input,
+            {
+              backgroundColor: colors.surface,
+              borderColor: isTooLong ? colors.danger : colors.border,
+            },
+          ]}
+        />
+        <IconButton
+          variant="filled"
+          icon="arrow-up"
+          label={t('assistant.send')}
+          disabled={!canSend || text === '' || isTooLong}
+          onPress={() => onSend(text, () => setDraft(''))}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: { paddingHorizontal: SPACING.screen, paddingTop: 8, paddingBottom: SPACING.cardGap },
+  input: {
+    flex: 1,
+    maxHeight: 132,
+    paddingHorizontal: 16,
+    paddingTop: 11,
+    paddingBottom: 11,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    borderWidth: 1,
+  },
+});
