@@ -5,6 +5,7 @@ import round from 'lodash/round';
 import sortBy from 'lodash/sortBy';
 
 import { addDays, countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '../calendar';
+import { toDisplayWeight, type UnitSystem } from '../profile';
 import { fitLine } from './linearRegression';
 import type { WeightEntry } from './weightEntry';
 
@@ -90,4 +91,12 @@ export function smoothWeightEntries(
       );
       return { ...entry, trendWeightKg: line.intercept + line.slope * x };
     });
+}
+
+export type WeightDirection = 'loss' | 'gain' | 'steady';
+
+/** Returns `steady` if `lossKg` is displayed as 0.0 in `units`. */
+export function getWeightDirection(lossKg: number, units: UnitSystem): WeightDirection {
+  if (toDisplayWeight(Math.abs(lossKg), units) === 0) return 'steady';
+  return lossKg > 0 ? 'loss' : 'gain';
 }
