@@ -1,4 +1,4 @@
-import { getMaxWeightDate, type WeightEntry } from '@macrocycle/core';
+import { getMaxWeightDate, parseWeightInput, type WeightEntry } from '@macrocycle/core';
 import { useState, type ReactNode } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -76,9 +76,8 @@ export function LogWeightSheet({ entry, onClose }: LogWeightSheetProps): ReactNo
         error={weight.fieldState.error?.message}
         unit={weightUnit}
         size={36}
-        autoFocus={!entry}
-        value={weight.field.value}
-        onChangeText={weight.field.onChange}
+        value={weight.field.value.text}
+        onChangeText={(text) => weight.field.onChange(parseWeightInput(text, profile.units))}
       />
       <DateField
         label={t('weight.sheet.date')}

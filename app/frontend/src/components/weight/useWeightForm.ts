@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  formatCompactNumber,
+  formatWeightInput,
   getDisplayWeightRange,
   getMaxWeightDate,
   localDateSchema,
-  parseDecimal,
-  toValidWeightKg,
   type LocalDate,
+  type MeasurementInput,
   type WeightEntry,
 } from '@macrocycle/core';
 import { useForm, type UseFormReturn } from 'react-hook-form';
@@ -14,13 +15,11 @@ import { z } from 'zod';
 
 import type { WeightInput } from '@/actions/weightEntries';
 import { useFormatter } from '@/i18n/useFormatter';
-import { useWeightFormatter } from '@/i18n/useWeightFormatter';
 import { useActivePlan } from '@/queries/activePlan';
 
 interface WeightFormValues {
   date: LocalDate;
-  /** As typed, in the user's units. */
-  weight: string;
+  weight: MeasurementInput;
 }
 
 /** Returns a form that starts with `entry`, or else with today and the current weight. */
@@ -29,27 +28,13 @@ export function useWeightForm(
 ): UseFormReturn<WeightFormValues, unknown, WeightInput> {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const { profile, today, weightKg: currentWeightKg } = useActivePlan();
-  const { formatWeightValue, weightUnit } = useWeightFormatter(profile.units);
-  const initialWeightKg = entry?.weightKg ?? currentWeightKg;
-  const initialText = formatWeightValue(initialWeightKg);
-
-  function parseWeightKg(text: string): number | null {
-    // The initial text is rounded, so parsing it would change the stored weight.
-    if (text === initialText) return initialWeightKg;
-    const weight = parseDecimal(text);
-    return weight === null ? null : toValidWeightKg(weight, profile.units);
-  }
-
-  function formatBound(bound: number): string {
-    return formatNumber(bound, Number.isInteger(bound) ? 0 : 1);
-  }
+  const { profile, today, weightKg } = useActivePlan();
 
   const { min, max } = getDisplayWeightRange(profile.units);
-  const rangeError = t('weight.sheet.weightOutOfRange', {
-    min: formatBound(min),
-    max: formatBound(max),
-    unit: weightUnit,
+  const rangeError = t('profile.errors.weightOutOfRange', {
+    minWeight: formatCompactNumber(min, formatNumber),
+    maxWeight: formatCompactNumber(max, formatNumber),
+    weightUnit: t(`units.weight.${profile.units}`),
   });
   const schema = z
     .object({
@@ -57,7 +42,10 @@ export function useWeightForm(
         (date) => date <= getMaxWeightDate(new Date(), entry?.date),
         t('weight.sheet.futureDate'),
       ),
-      weight: z.string().transform(parseWeightKg).pipe(z.number(rangeError)),
+      weight: z
+        .custom<MeasurementInput>()
+        .transform(({ value }) => value)
+        .pipe(z.number(rangeError)),
     })
     .transform(({ date, weight }): WeightInput => ({
       date,
@@ -67,6 +55,9 @@ export function useWeightForm(
 
   return useForm({
     resolver: zodResolver(schema),
-    defaultValues: { date: entry?.date ?? today, weight: initialText },
+    defaultValues: {
+      date: entry?.date ?? today,
+      weight: formatWeightInput(entry?.weightKg ?? weightKg, profile.units, formatNumber),
+    },
   });
 }

@@ -1,10 +1,10 @@
 export const weight = {
   log: 'Log weight',
+  latest: 'Last logged: {{weight}} on {{date}}',
   sheet: {
     editTitle: 'Edit weigh-in',
     weight: 'Weight',
     weightHint: 'Weigh yourself after waking, before you eat or drink.',
-    weightOutOfRange: 'Enter a weight between {{min}} and {{max}} {{unit}}.',
     date: 'Date',
     futureDate: 'Choose today or an earlier date.',
     replacesEntry: 'This replaces the {{weight}} you logged for this date.',
@@ -22,20 +22,17 @@ export const weight = {
     withPlanUpdate: '{{message}}. Your plan is updated from today.',
   },
   weighIn: {
-    title: "Today's weigh-in",
+    title: "Log today's weight",
     first: 'Your first weight starts your trend.',
-    latest: 'Last: {{weight}} on {{date}}',
     outdatedTitle: 'Time for a fresh weight',
     outdated:
       "This week's targets still come from your last weight, {{weight}}. Log today's and the rest of the week updates to match.",
   },
   history: {
     title: 'Weight history',
-    hint: 'Tap a weigh-in to change it',
     week: 'Week of {{date}}',
     average: 'Average {{weight}}',
-    loss: '−{{value}}',
-    gain: '+{{value}}',
+    change: { loss: '−{{value}}', gain: '+{{value}}', steady: '{{value}}' },
     emptyTitle: 'No weigh-ins yet',
     emptyDescription: 'Each weight you log is listed here.',
   },
