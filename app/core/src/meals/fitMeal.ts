@@ -92,6 +92,10 @@ function sumGapG(meal: Meal): number {
   return sumBy(FOOD_GROUPS, (macro) => macros[macro].gapG);
 }
 
+function isCloserToTarget(meal: Meal, otherMeal: Meal): boolean {
+  return sumGapG(otherMeal) - sumGapG(meal) >= MIN_IMPROVEMENT_G;
+}
+
 /**
  * Re-solves the grams of `meal`. Eaten items and sides keep theirs, items of one group keep their
  * ratio, and an item that solves to 0 g is removed. A meal on target changes only to get closer.
@@ -105,10 +109,7 @@ export function fitMealToTarget(meal: Meal, { keepsEveryItem = false }: FitOptio
   const items = solutions.flatMap(({ item, grams }) => (grams > 0 ? [{ ...item, grams }] : []));
   const fittedMeal = { ...meal, items };
 
-  if (
-    calculateMealGap(meal).isOnTarget &&
-    sumGapG(meal) - sumGapG(fittedMeal) < MIN_IMPROVEMENT_G
-  ) {
+  if (calculateMealGap(meal).isOnTarget && !isCloserToTarget(fittedMeal, meal)) {
     return { meal, changes: [] };
   }
   return { meal: fittedMeal, changes: solutions.filter(({ item, grams }) => grams !== item.grams) };
@@ -118,7 +119,9 @@ export function fitMealToTarget(meal: Meal, { keepsEveryItem = false }: FitOptio
 export function findFitAdvice(meal: Meal): FitAdvice | null {
   const { isOnTarget, macros, furthestMacro: macro } = calculateMealGap(meal);
   if (isOnTarget) return null;
-  const { changes } = fitMealToTarget(meal);
-  if (changes.length > 0) return { kind: 'fit', changes };
+  const { meal: fittedMeal, changes } = fitMealToTarget(meal);
+  if (calculateMealGap(fittedMeal).isOnTarget || isCloserToTarget(fittedMeal, meal)) {
+    return { kind: 'fit', changes };
+  }
   return { kind: macros[macro].status === 'short' ? 'addFood' : 'swapFood', macro };
 }

@@ -72,7 +72,7 @@ function copyItems(source: Meal, destination: Meal): Meal {
  * Returns the meal of `day` that a copy of `source` replaces: the one with its index, unless that
  * is `source` itself, is skipped or has an eaten item.
  */
-export function findCopyDestination(source: Meal, day: PlanDay): Meal | undefined {
+function findCopyDestination(source: Meal, day: PlanDay): Meal | undefined {
   return day.meals.find(
     (meal) =>
       meal.index === source.index && meal.id !== source.id && !meal.skipped && !hasEatenItem(meal),

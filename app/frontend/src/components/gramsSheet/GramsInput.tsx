@@ -103,7 +103,7 @@ export function GramsInput({ form }: { form: GramsForm }): ReactNode {
 
 const styles = StyleSheet.create({
   figure: { flexShrink: 1 },
-  sizingText: { paddingHorizontal: 8, opacity: 0 },
+  sizingText: { paddingHorizontal: 5, opacity: 0 },
   input: { position: 'absolute', width: '100%', height: '100%', textAlign: 'center' },
   unit: { flexShrink: 0 },
 });

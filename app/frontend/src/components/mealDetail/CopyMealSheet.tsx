@@ -2,7 +2,6 @@ import {
   addDays,
   copyMealToDays,
   DAYS_PER_WEEK,
-  getWeekEndDate,
   getWeekStartDate,
   type LocalDate,
   type Meal,
@@ -25,7 +24,7 @@ import {
 } from '@/components/ui';
 import { useActivePlan } from '@/queries/activePlan';
 import { useCopyMeal } from '@/queries/mealEdits';
-import { usePlanWeek } from '@/queries/plan';
+import { useEnsureNextWeek, usePlanWeek } from '@/queries/plan';
 
 import { CopyDayRow } from './CopyDayRow';
 
@@ -90,11 +89,17 @@ export function CopyMealSheet({ meal, onClose }: CopyMealSheetProps): ReactNode 
   const { today } = useActivePlan();
   const thisWeekStartDate = getWeekStartDate(today);
   const nextWeekStartDate = addDays(thisWeekStartDate, DAYS_PER_WEEK);
-  const opensOnNextWeek = meal.date >= nextWeekStartDate || today === getWeekEndDate(today);
   const [weekStartDate, setWeekStartDate] = useState(
-    opensOnNextWeek ? nextWeekStartDate : thisWeekStartDate,
+    meal.date < nextWeekStartDate ? thisWeekStartDate : nextWeekStartDate,
   );
   const weekQuery = usePlanWeek(weekStartDate);
+  const { mutate: ensureNextWeek } = useEnsureNextWeek();
+
+  function selectWeek(startDate: LocalDate): void {
+    if (startDate > today) ensureNextWeek(undefined, () => setWeekStartDate(startDate));
+    else setWeekStartDate(startDate);
+  }
+
   return (
     <Sheet title={t('mealDetail.copy.title', { number: meal.index + 1 })} onClose={onClose}>
       <Text color="textMuted">{t('mealDetail.copy.description')}</Text>
@@ -105,7 +110,7 @@ export function CopyMealSheet({ meal, onClose }: CopyMealSheetProps): ReactNode 
           { value: nextWeekStartDate, label: t('mealDetail.copy.nextWeek') },
         ]}
         value={weekStartDate}
-        onChange={setWeekStartDate}
+        onChange={selectWeek}
       />
       <QueryContent query={weekQuery}>
         {(days) => (

@@ -18,13 +18,11 @@ function useFormatChange(): (change: ItemChange) => string {
   const { t } = useTranslation();
   const { formatAmount } = usePortionFormatter();
   return ({ item, grams }) =>
-    grams === 0
-      ? t('mealDetail.item.removed', { name: item.name })
-      : t('mealDetail.fit.change', {
-          name: item.name,
-          from: formatAmount(item),
-          to: formatAmount({ ...item, grams }),
-        });
+    t('mealDetail.fit.change', {
+      name: item.name,
+      from: formatAmount(item),
+      to: grams === 0 ? t('mealDetail.fit.zeroAmount') : formatAmount({ ...item, grams }),
+    });
 }
 
 interface FitButtonProps {

@@ -70,7 +70,7 @@ export function MealDetail({ day, meal }: MealDetailProps): ReactNode {
           <MealItemList meal={meal} />
           <ButtonRow>
             <Button variant="secondary" icon="add" {...addAction} />
-            {canFit && !isFitAdvised && <FitButton meal={meal} variant="secondary" />}
+            {canFit && !fitAdvice && <FitButton meal={meal} variant="secondary" />}
           </ButtonRow>
         </>
       )}

@@ -1,8 +1,8 @@
-import { localDateSchema } from '@macrocycle/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { parseTargetDate } from '@/components/foodSearch/foodTarget';
 import { EmptyState, QueryContent, Screen, StackHeader } from '@/components/ui';
 import { useActivePlan } from '@/queries/activePlan';
 import { usePlanDay } from '@/queries/plan';
@@ -13,7 +13,7 @@ export function MealDetailScreen(): ReactNode {
   const { t } = useTranslation();
   const { today } = useActivePlan();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const dayQuery = usePlanDay(localDateSchema.catch(today).parse(id.slice(0, today.length)));
+  const dayQuery = usePlanDay(parseTargetDate({ mealId: id }) ?? today);
   const day = dayQuery.data;
   const meal = day?.meals.find((dayMeal) => dayMeal.id === id);
   if (day && meal) return <MealDetail key={meal.id} day={day} meal={meal} />;

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePortionFormatter } from '@/components/gramsSheet/usePortionFormatter';
+import { TrainingLabel } from '@/components/meals/TrainingLabel';
 import { MacroBar } from '@/components/nutrition';
-import { Card, Column, Figure, Icon, Overline, Row } from '@/components/ui';
+import { Card, Column, Figure, Row } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 
 import { GapBadge } from './GapBadge';
@@ -23,12 +24,7 @@ export function MealTotalsCard({ meal, children }: MealTotalsCardProps): ReactNo
   return (
     <Card>
       <Column>
-        {meal.trainingRole && (
-          <Row gap={6}>
-            <Icon name="barbell" size={16} color="textMuted" />
-            <Overline>{t(`nutrition.trainingRole.${meal.trainingRole}`)}</Overline>
-          </Row>
-        )}
+        <TrainingLabel meal={meal} />
         <Row wrap justify="space-between">
           <Figure size={40} value={formatNumber(gap.kcal)} unit={t('units.kcal')} />
           <GapBadge gap={gap} />

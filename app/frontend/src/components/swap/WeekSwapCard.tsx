@@ -25,7 +25,9 @@ export function WeekSwapCard({ meal }: { meal: Meal }): ReactNode {
   const weekSwap = { replacedFoodId: replacedItem.foodId, food, weekDate: meal.date };
   const swappedMeals = swapAcrossWeek(days, { ...weekSwap, today });
   const count = swappedMeals.length;
-  const isSwapUndone = !meal.items.some((item) => isSameFood(item.foodId, food.id));
+  const isSwapUndone =
+    meal.items.some((item) => item.id === replacedItem.id) ||
+    !meal.items.some((item) => isSameFood(item.foodId, food.id));
   if (count === 0 || isSwapUndone) return null;
 
   const offTargetCount = swappedMeals.map(calculateMealGap).filter((gap) => !gap.isOnTarget).length;
@@ -56,7 +58,7 @@ export function WeekSwapCard({ meal }: { meal: Meal }): ReactNode {
       </Column>
       <ButtonRow>
         <Button
-          variant="text"
+          variant="secondary"
           isCompact
           label={t('mealDetail.weekSwap.decline')}
           onPress={() => setSwapOffer(meal.id, null)}
