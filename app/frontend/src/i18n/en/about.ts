@@ -11,11 +11,11 @@ export const about = {
     topics: {
       calories: {
         title: 'Calories from your body',
-        text: 'Your height, weight, age and sex give what you burn at rest, by the Mifflin–St Jeor formula. With your activity, that is maintenance. A show or an event takes up to 20% off it, and general health 10%.',
+        text: 'Your height, weight, age and sex give what you burn at rest, by the Mifflin–St Jeor formula. With your activity, that is maintenance. A show or an event starts up to 20% below it, and general health 10% below.',
       },
       protein: {
         title: 'Steady protein',
-        text: 'You get 2.2 g for each kilogram you weigh, or 1 g a pound, shared equally between your meals.',
+        text: 'You get 2.2\u00a0g for each kilogram you weigh, or 1\u00a0g a pound, shared equally between your meals.',
       },
       cycle: {
         title: 'Carbs that cycle',
@@ -31,21 +31,21 @@ export const about = {
       },
       safety: {
         title: 'Limits that stay on',
-        text: "No day goes below 1,200 kcal. There is no deficit if you're under 18 or underweight, or once your date has passed.",
+        text: "No day goes below 1,200\u00a0kcal. There is no deficit if you're under 18 or underweight, or once your date has passed.",
       },
     },
   },
   sources: {
     title: 'Sources',
     helms: {
-      title: 'Evidence-based recommendations for natural bodybuilding contest preparation',
-      subtitle: 'Helms, Aragon and Fitschen, 2014',
+      title: 'Helms, Aragon and Fitschen, 2014',
+      subtitle: 'Evidence-based recommendations for natural bodybuilding contest preparation',
     },
     roberts: {
-      title: 'Nutritional recommendations for physique athletes',
-      subtitle: 'Roberts, Helms, Trexler and Fitschen, 2020',
+      title: 'Roberts, Helms, Trexler and Fitschen, 2020',
+      subtitle: 'Nutritional recommendations for physique athletes',
     },
-    peos: { title: 'The ICECAP trial, on diet breaks', subtitle: 'Peos and others, 2021' },
+    peos: { title: 'Peos and others, 2021', subtitle: 'The ICECAP trial, on diet breaks' },
     usda: {
       title: 'Food data: FoodData Central',
       subtitle: 'U.S. Department of Agriculture, Agricultural Research Service. Public domain.',
@@ -53,14 +53,14 @@ export const about = {
   },
   privacy: {
     title: 'Privacy',
-    subtitle: 'What leaves your phone, and when',
+    subtitle: 'What leaves your phone',
     headline: 'Your data lives on this phone',
-    summary: 'There is no account, no advertising and no tracking.',
+    summary: 'No account, no ads, no tracking.',
     sentTitle: 'What leaves your phone',
     sent: {
       search: {
         title: 'When you look for a food',
-        text: "Your search words or barcode and your filters go to Macrocycle's server, without your profile. The server runs on Google Cloud, whose request logs keep the search and your IP address. Camera pictures never leave the phone.",
+        text: "Your search words or barcode and your filters go to Macrocycle's server, without your profile. The server runs on Google Cloud, whose request logs keep the search and your IP address.\n\nCamera pictures never leave the phone. On Android, Google's barcode reader sends Google figures on its own use and performance.",
       },
       assistant: {
         title: 'When you ask the assistant',
@@ -68,7 +68,7 @@ export const about = {
       },
       subscription: {
         title: 'When you use Pro',
-        text: "Apple or Google takes your payment, and Macrocycle never sees your card. Each assistant message carries your store receipt, which the server checks with the store. It keeps only a scrambled ID of the subscription and a count of each day's messages.",
+        text: "Your app store takes your payment, and Macrocycle never sees your card. Each assistant message carries your store receipt, which the server checks with the store. It keeps only a scrambled ID of the subscription and a count of each day's messages.",
       },
       backups: {
         title: 'When you back up or share',
@@ -89,7 +89,7 @@ export const about = {
   },
   terms: {
     title: 'Terms of use',
-    subtitle: 'Your health and your subscription',
+    subtitle: 'Health and subscription',
     healthTitle: 'Your health',
     health: {
       medical: {
@@ -105,7 +105,7 @@ export const about = {
     subscription: {
       renewal: {
         title: 'Payment and renewal',
-        text: 'Pro is a monthly or yearly subscription, charged to your App Store or Google Play account at the price shown when you subscribe. It renews automatically unless you cancel at least 24 hours before the period ends.',
+        text: 'Pro is a monthly or yearly subscription, charged to your app store account at the price shown when you subscribe. It renews automatically unless you cancel at least 24 hours before the period ends.',
       },
       cancellation: {
         title: 'Canceling and refunds',
