@@ -10,6 +10,7 @@ import { createTestDatabase, DEFAULT_NOW, FIRST_DAY, MONDAY } from '@/testing/te
 import { setTimeZone } from '@/testing/timeZone';
 
 import { runAction } from './action';
+import { editMeal } from './planEdits';
 import { editProfile } from './profile';
 import { listDueReminders, readDueReminders, type RemindersInput } from './reminders';
 
@@ -103,15 +104,27 @@ describe('listDueReminders', () => {
 });
 
 describe('readDueReminders', () => {
+  const scenario = { ...FIRST_DAY, settings: { areRemindersEnabled: true } };
+
   test('returns no reminder while areRemindersEnabled is false', async () => {
     const database = await createTestDatabase();
 
     expect(await runAction(database, readDueReminders, undefined, DEFAULT_NOW)).toEqual([]);
   });
 
+  test('follows the foods of an edited meal', async () => {
+    const database = await createTestDatabase(scenario);
+    const items = NEXT_MEAL.items.slice(0, 1).map((item) => ({ ...item, name: 'Cod', grams: 120 }));
+    const edit = (meal: Meal) => ({ ...meal, items });
+    await runAction(database, editMeal, { meal: NEXT_MEAL, edit }, DEFAULT_NOW);
+
+    const [reminder] = await runAction(database, readDueReminders, undefined, DEFAULT_NOW);
+
+    expect(reminder?.meal.items).toMatchObject([{ name: 'Cod', grams: 120 }]);
+  });
+
   test('follows the meal times of an edited profile', async () => {
-    const settings = { areRemindersEnabled: true };
-    const database = await createTestDatabase({ ...FIRST_DAY, settings });
+    const database = await createTestDatabase(scenario);
     await runAction(
       database,
       editProfile,

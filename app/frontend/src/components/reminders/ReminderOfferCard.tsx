@@ -19,11 +19,8 @@ export function ReminderOfferCard(): ReactNode {
       return;
     }
     showToast({
-      message: t('reminders.permission.denied.message'),
-      action: {
-        label: t('reminders.permission.denied.action'),
-        onPress: () => void Linking.openSettings(),
-      },
+      message: t('reminders.offer.denied'),
+      action: { label: t('reminders.offer.allow'), onPress: () => void Linking.openSettings() },
     });
   }
 
@@ -45,7 +42,7 @@ export function ReminderOfferCard(): ReactNode {
       />
       <Row wrap>
         <Button
-          variant="text"
+          variant="secondary"
           isCompact
           style={styles.button}
           label={t('reminders.offer.decline')}
@@ -53,6 +50,7 @@ export function ReminderOfferCard(): ReactNode {
         />
         <Button
           variant="secondary"
+          icon="checkmark"
           isCompact
           style={styles.button}
           label={t('reminders.offer.accept')}

@@ -44,7 +44,7 @@ export function ReminderSection(): ReactNode {
             label={t('reminders.leadTime')}
             options={REMINDER_LEAD_MINUTES.map((minutes) => ({
               value: minutes,
-              label: minutes === 0 ? t('reminders.onTime') : t('units.minutes', { minutes }),
+              label: minutes === 0 ? t('reminders.noLeadTime') : t('units.minutes', { minutes }),
             }))}
             value={reminderLeadMinutes}
             onChange={(minutes) => updateSettings.mutate({ reminderLeadMinutes: minutes })}

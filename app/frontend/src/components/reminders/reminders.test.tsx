@@ -70,6 +70,14 @@ test('a lead time moves the reminders earlier', async () => {
   expect(notifications.pending[0]?.triggerAt).toEqual(toInstant(MONDAY, '13:15'));
 });
 
+test('a switch to imperial units adds ounces to the reminders', async () => {
+  const { notifications } = await renderWithReminders({ url: '/settings' });
+
+  await pressControl('radio', 'Imperial');
+
+  expect(notifications.pending[0]?.body).toMatch(/\d+\sg \(\d+\.\d\soz\)/);
+});
+
 test('turning reminders off cancels them', async () => {
   const { notifications } = await renderWithReminders({ url: '/settings' });
   expect(notifications.pending).toHaveLength(64);

@@ -1,9 +1,9 @@
 export const reminders = {
   section: 'Reminders',
   title: 'Meal reminders',
-  subtitle: 'What to eat and how much',
-  leadTime: 'How early',
-  onTime: 'On time',
+  subtitle: 'With foods and grams',
+  leadTime: 'Advance notice',
+  noLeadTime: 'None',
   notification: {
     title: 'Meal {{number}} at {{time}}',
     amountWithOunces: '{{amount}} ({{ounces}})',
@@ -28,6 +28,8 @@ export const reminders = {
     accept: 'Remind me',
     decline: 'No thanks',
     accepted: 'Reminders are on. You can change them in Settings.',
+    denied: 'Reminders need notifications.',
+    allow: 'Allow',
   },
   syncFailed: "Your reminders didn't update.",
 } as const;

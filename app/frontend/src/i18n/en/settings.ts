@@ -29,7 +29,7 @@ export const settings = {
   },
   deleteAll: {
     title: 'Delete all data',
-    hint: 'Erases everything on this phone and starts over.',
+    hint: 'Erases your plan and history, and starts over.',
     confirmationTitle: 'Delete all data?',
     confirmationMessage:
       "Your profile, plan, meals, weights, foods and chat will be erased from this phone. This can't be undone.\n\nIt doesn't cancel a subscription. You can do that in your app store.",
