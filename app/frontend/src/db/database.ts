@@ -14,8 +14,9 @@ async function runAtomically<Result>(
   connection: SqlConnection,
   operation: SqlOperation<Result>,
 ): Promise<Result> {
-  await connection.executeScript('BEGIN');
   try {
+    // BEGIN fails if a failed ROLLBACK left a transaction open, which the catch block then ends.
+    await connection.executeScript('BEGIN');
     const result = await operation(connection);
     await connection.executeScript('COMMIT');
     return result;
