@@ -23,6 +23,12 @@ test('typing 1, 7, 5 keeps the focus while the gap updates', async ({ page }) =>
   await expect(page.getByRole('button', { name: /^Adjust Chicken breast, 175\sg$/ })).toBeVisible();
 });
 
+test('the start of the slider sets 5 g', async ({ page }) => {
+  await page.getByRole('slider', { name: 'Amount' }).click({ position: { x: 1, y: 10 } });
+
+  await expect(page.getByRole('textbox', { name: 'Grams' })).toHaveValue('5');
+});
+
 test('a press on the backdrop closes the sheet without saving', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Grams' }).fill('175');
 

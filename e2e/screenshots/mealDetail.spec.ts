@@ -1,3 +1,4 @@
+import { createCatalogFood } from '@macrocycle/core/src/testing/createCatalogFood';
 import type { Page } from '@playwright/test';
 
 import { expect, FIRST_DAY, test } from '../support/fixtures';
@@ -14,7 +15,7 @@ async function selectMenuItem(page: Page, menuLabel: string, title: string) {
 }
 
 async function waitForSheet(page: Page) {
-  await page.getByRole('dialog').getByRole('heading').click({ trial: true });
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.5 });
 }
 
 test('Meal Detail and the grams sheet', async ({ page, openApp, captureScreen }) => {
@@ -33,12 +34,30 @@ test('Meal Detail and the grams sheet', async ({ page, openApp, captureScreen })
 
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await expect(page.getByText('carbs short')).toBeVisible();
+  await expect(page.getByText('White rice: 280')).toBeVisible();
   await captureScreen('meal-detail-off-target');
 
   await page.getByRole('button', { name: 'Fit to target' }).click();
   await expect(page.getByText('Fitted to target')).toBeVisible();
   await captureScreen('meal-detail-fitted');
+});
+
+test('the grams sheet of an off-plan drink', async ({ page, openApp, captureScreen }) => {
+  const drink = createCatalogFood({
+    name: 'Chocolate Recovery Shake',
+    per100g: { kcal: 52, protein: 9.1, carb: 1.8, fat: 0.9 },
+    serving: { description: '1 bottle', grams: 330 },
+    basisUnit: 'ml',
+  });
+  await page.route(/\/foods\?/, (route) => route.fulfill({ json: [drink] }));
+  await openApp();
+  await page.getByRole('button', { name: 'Log food' }).click();
+  await page.getByLabel('Search foods').fill('recovery');
+  await page.getByRole('button', { name: /^Chocolate Recovery Shake/ }).click();
+  await waitForSheet(page);
+  await page.getByRole('radio', { name: '2' }).click();
+  await expect(page.getByRole('textbox', { name: 'Milliliters' })).toHaveValue('660');
+  await captureScreen('grams-sheet-off-plan');
 });
 
 test('Meal Detail after a swap', async ({ page, openApp, captureScreen }) => {
@@ -64,6 +83,7 @@ test('the meal menu', async ({ page, openApp, captureScreen }) => {
   await openApp({ path: '/meals', scenario: { ...FIRST_DAY, profile } });
   await openMeal(page, 'Monday', 'Meal 3');
   await selectMenuItem(page, 'Meal options', 'Copy to other days');
+  await waitForSheet(page);
   await page.getByRole('checkbox', { name: 'Tuesday' }).click();
   await page.getByRole('checkbox', { name: 'Wednesday' }).click();
   await captureScreen('meal-detail-copy');

@@ -1,15 +1,18 @@
 import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Column, Row, useTheme } from '@/components/ui';
+import { Row } from '@/components/ui';
 import { SPACING } from '@/constants/layout';
 
-/** Buttons side by side at equal widths, or stacked when the text is large. */
+/** Up to two buttons side by side, or stacked when their labels do not fit. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
-  const { isLargeText } = useTheme();
-  if (isLargeText) return <Column gap={SPACING.cardGap}>{children}</Column>;
   return (
-    <Row gap={SPACING.cardGap}>
-      {Children.map(children, (button) => button && <Column fill>{button}</Column>)}
+    <Row wrap gap={SPACING.cardGap}>
+      {Children.map(children, (button) => button && <View style={styles.cell}>{button}</View>)}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+});

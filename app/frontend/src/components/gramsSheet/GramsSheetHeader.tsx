@@ -9,9 +9,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FoodIcon, PortionCaption } from '@/components/nutrition';
+import { PortionCaption } from '@/components/nutrition';
 import { Column, Row, SegmentedControl, Text, useTheme } from '@/components/ui';
 
+import { EntryIcon } from './EntryIcon';
 import { usePortionFormatter } from './usePortionFormatter';
 
 /** The brand and servings of a catalog or custom food, such as "Acme · 2 servings of 1 scoop". */
@@ -49,7 +50,7 @@ export function GramsSheetHeader({ entry, onSwitchState }: GramsSheetHeaderProps
     .map((state) => ({ value: state, label: t(`gramsSheet.state.${state}`) }));
   return (
     <Row gap={12} wrap>
-      <FoodIcon foodId={entry.foodId} group={entry.group} />
+      <EntryIcon entry={entry} />
       <Column fill style={styles.name}>
         <Text role="heading" variant="heading" numberOfLines={2}>
           {entry.name}

@@ -77,7 +77,7 @@ export function EntryTiles({ entry }: { entry: FoodEntry }): ReactNode {
   const nutrients = sumNutrients([entry]);
   return (
     <Row wrap align="stretch">
-      <NutrientTile label={t('gramsSheet.calories')} color="accentText" value={nutrients.kcal} />
+      <NutrientTile label={t('units.kcal')} color="accentText" value={nutrients.kcal} />
       {FOOD_GROUPS.map((macro) => (
         <NutrientTile
           key={macro}

@@ -3,9 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEatMeal } from '@/components/meals/useEatMeal';
-import { Banner, Button, useCooldown } from '@/components/ui';
-import { useFormatter } from '@/i18n/useFormatter';
-import { useActivePlan } from '@/queries/activePlan';
+import { Button, useCooldown } from '@/components/ui';
 import { useSetItemsEaten } from '@/queries/plan';
 
 interface EatMealButtonProps {
@@ -13,11 +11,9 @@ interface EatMealButtonProps {
   isPrimary: boolean;
 }
 
-/** Marks `meal` eaten or not eaten. On a future day it is a notice instead. */
+/** Marks `meal` eaten or not eaten. */
 export function EatMealButton({ meal, isPrimary }: EatMealButtonProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
-  const { today } = useActivePlan();
   const { isCoolingDown, startCooldown } = useCooldown();
   const { mutate: setItemsEaten } = useSetItemsEaten();
   const eatMeal = useEatMeal();
@@ -29,10 +25,6 @@ export function EatMealButton({ meal, isPrimary }: EatMealButtonProps): ReactNod
     else eatMeal(meal);
   }
 
-  if (meal.date > today) {
-    const weekday = formatDate(meal.date, 'weekday');
-    return <Banner icon="calendar-outline" message={t('mealDetail.futureDay', { weekday })} />;
-  }
   return (
     <Button
       variant={isPrimary && !isEaten ? 'primary' : 'secondary'}

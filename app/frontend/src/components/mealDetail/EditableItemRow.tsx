@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { EntryIcon } from '@/components/gramsSheet/EntryIcon';
 import { usePortionFormatter } from '@/components/gramsSheet/usePortionFormatter';
-import { FoodAmount, FoodIcon, MacroLine, PortionCaption } from '@/components/nutrition';
+import { FoodAmount, MacroLine, PortionCaption } from '@/components/nutrition';
 import { Column, MenuButton, Row, Text, Touchable, useTheme } from '@/components/ui';
 import { RADIUS } from '@/constants/layout';
 import type { MenuAction } from '@/services/nativeControls';
@@ -40,6 +41,7 @@ export function EditableItemRow({
   const { formatAmount } = usePortionFormatter();
   const { colors, isLargeText } = useTheme();
   const { name } = item;
+  const Container = isLargeText ? Column : Row;
   const menuActions = compact<MenuAction>([
     { title: t('mealDetail.item.swap'), symbolName: 'arrow.left.arrow.right', onPress: onSwap },
     { title: t('mealDetail.item.adjust'), symbolName: 'scalemass', onPress: onAdjust },
@@ -53,14 +55,14 @@ export function EditableItemRow({
   ]);
 
   return (
-    <Row role="group" aria-label={name} wrap={isLargeText} style={styles.row}>
+    <Container role="group" aria-label={name} gap={8} style={styles.row}>
       <Touchable
         accessibilityHint={t('mealDetail.item.swapHint')}
         onPress={onSwap}
-        style={isLargeText ? styles.fullWidth : styles.fill}
+        style={!isLargeText && styles.fill}
       >
         <Row gap={12}>
-          <FoodIcon foodId={item.foodId} group={item.group} />
+          <EntryIcon entry={item} />
           <Column fill gap={1}>
             <ItemStatus item={item} />
             <Text variant="bodyStrong" numberOfLines={2}>
@@ -71,7 +73,7 @@ export function EditableItemRow({
           </Column>
         </Row>
       </Touchable>
-      <Row gap={0} fill={isLargeText} justify="space-between" style={styles.controls}>
+      <Row gap={0} justify="space-between" style={styles.controls}>
         <Touchable
           aria-label={t('mealDetail.item.amountLabel', { name, amount: formatAmount(item) })}
           onPress={onAdjust}
@@ -87,14 +89,13 @@ export function EditableItemRow({
           color="textMuted"
         />
       </Row>
-    </Row>
+    </Container>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 12 },
   fill: { flex: 1 },
-  fullWidth: { width: '100%' },
   controls: { marginRight: -14 },
   amount: { paddingHorizontal: 12, paddingVertical: 6, borderRadius: RADIUS.control },
 });

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '@/components/gramsSheet/ButtonRow';
 import { WeekSwapCard } from '@/components/swap/WeekSwapCard';
 import { Banner, Button, EmptyState, Screen } from '@/components/ui';
+import { useFormatter } from '@/i18n/useFormatter';
 import { useActivePlan } from '@/queries/activePlan';
 
 import { EatMealButton } from './EatMealButton';
@@ -22,10 +23,12 @@ interface MealDetailProps {
 
 export function MealDetail({ day, meal }: MealDetailProps): ReactNode {
   const { t } = useTranslation();
+  const { formatDate } = useFormatter();
   const { today } = useActivePlan();
   const mealActions = useMealActions(day, meal);
   const isEmpty = meal.items.length === 0;
   const isPast = meal.date < today;
+  const isFuture = meal.date > today;
   const canFit = !isPast && isMealPending(meal);
   const fitAdvice = canFit ? findFitAdvice(meal) : null;
   const isFitAdvised = fitAdvice?.kind === 'fit';
@@ -37,9 +40,18 @@ export function MealDetail({ day, meal }: MealDetailProps): ReactNode {
   return (
     <Screen
       header={<MealHeader meal={meal} mealActions={mealActions} />}
-      footer={!isEmpty && <EatMealButton meal={meal} isPrimary={!isFitAdvised && !meal.skipped} />}
+      footer={
+        !isEmpty &&
+        !isFuture && <EatMealButton meal={meal} isPrimary={!isFitAdvised && !meal.skipped} />
+      }
     >
       {isPast && <Banner icon="calendar-outline" message={t('mealDetail.pastDay')} />}
+      {isFuture && (
+        <Banner
+          icon="calendar-outline"
+          message={t('mealDetail.futureDay', { weekday: formatDate(meal.date, 'weekday') })}
+        />
+      )}
       {meal.skipped && (
         <Banner
           icon="play-skip-forward-outline"

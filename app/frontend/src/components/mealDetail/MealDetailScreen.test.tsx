@@ -51,6 +51,16 @@ describe('swap', () => {
     expect(await readLunchFoodIds(database, TUESDAY)).toContain('tilapia-cooked');
   });
 
+  test('a second swap of the item still offers to replace the original food', async () => {
+    await renderLunch();
+    await swapChickenForTilapia();
+
+    await selectMenuItem('Options for Tilapia', 'Swap');
+    await pressButton(/^Cod/);
+
+    expect(screen.getByText('6 more meals this week have Chicken breast')).toBeOnTheScreen();
+  });
+
   test('Undo restores the meal and withdraws the offer for the week', async () => {
     const { database } = await renderLunch();
     await swapChickenForTilapia();

@@ -1,4 +1,10 @@
-import { calculateMealGap, isSameFood, swapAcrossWeek, type Meal } from '@macrocycle/core';
+import {
+  calculateMealGap,
+  findStaple,
+  isSameFood,
+  swapAcrossWeek,
+  type Meal,
+} from '@macrocycle/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,16 +25,20 @@ export function WeekSwapCard({ meal }: { meal: Meal }): ReactNode {
   const offer = useSwapOffer(meal.id);
   const setSwapOffer = useSetSwapOffer();
   const showUndoToast = useUndoToast();
-  if (!offer) return null;
+  // Undo removes the swapped item, and the grams sheet can switch it between raw and cooked.
+  const swappedItem =
+    offer &&
+    meal.items.find(
+      (item) => item.origin !== 'generated' && isSameFood(item.foodId, offer.food.id),
+    );
+  if (!offer || !swappedItem) return null;
 
-  const { replacedItem, food } = offer;
+  const { replacedItem } = offer;
+  const food = findStaple(swappedItem.foodId) ?? offer.food;
   const weekSwap = { replacedFoodId: replacedItem.foodId, food, weekDate: meal.date };
   const swappedMeals = swapAcrossWeek(days, { ...weekSwap, today });
   const count = swappedMeals.length;
-  const isSwapUndone =
-    meal.items.some((item) => item.id === replacedItem.id) ||
-    !meal.items.some((item) => isSameFood(item.foodId, food.id));
-  if (count === 0 || isSwapUndone) return null;
+  if (count === 0) return null;
 
   const offTargetCount = swappedMeals.map(calculateMealGap).filter((gap) => !gap.isOnTarget).length;
 

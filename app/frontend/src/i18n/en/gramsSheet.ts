@@ -13,7 +13,6 @@ export const gramsSheet = {
   servingsOfSize: '{{servings}} of {{size}}',
   servingsLabel: 'Servings',
   halfServing: '½',
-  calories: 'Calories',
   matchTarget: 'Match target',
   gap: { onTarget: 'spot on', short: '{{grams}} g short', over: '{{grams}} g over' },
 } as const;
