@@ -21,6 +21,21 @@ describe('calculateTargetOutlook', () => {
     expect(calculateTargetOutlook(createInput({ targetWeightKg }))?.status).toBe(expectedStatus);
   });
 
+  test.each([
+    [1.375, true],
+    [1.55, false],
+  ] as const)('at activity %d, isAtCalorieFloor is %p', (activity, isAtCalorieFloor) => {
+    const outlook = calculateTargetOutlook(createInput({ targetWeightKg: 70, activity }));
+
+    expect(outlook).toMatchObject({ isAtCalorieFloor });
+  });
+
+  test('a diet break does not count as the calorie floor', () => {
+    const input = createInput({ targetWeightKg: 70, dietBreakStartDates: [MONDAY] });
+
+    expect(calculateTargetOutlook(input)).toMatchObject({ isAtCalorieFloor: false });
+  });
+
   test.each([null, 85])('returns null for targetWeightKg %p', (targetWeightKg) => {
     expect(calculateTargetOutlook(createInput({ targetWeightKg }))).toBeNull();
   });

@@ -6,7 +6,7 @@ import {
   toDisplayWeight,
   type Profile,
 } from '../profile';
-import type { TargetsInput } from '../targets';
+import { calculateEnergyPlan, type TargetsInput } from '../targets';
 
 export type TargetOutlook = {
   targetDate: LocalDate;
@@ -15,7 +15,13 @@ export type TargetOutlook = {
   forecastWeightKg: number;
 } & (
   | { status: 'onPlan' | 'needsCheckIns' }
-  | { status: 'unreachable'; reachableWeightKg: number; reachableDate: LocalDate | null }
+  | {
+      status: 'unreachable';
+      reachableWeightKg: number;
+      reachableDate: LocalDate | null;
+      /** Whether `baseKcal` equals `minBaseKcal` outside diet breaks, so no check-in can lower it. */
+      isAtCalorieFloor: boolean;
+    }
 );
 
 /**
@@ -38,7 +44,12 @@ export function calculateTargetOutlook(input: TargetsInput): TargetOutlook | nul
     return { ...figures, status: forecast.status === 'behind' ? 'needsCheckIns' : 'onPlan' };
   }
   const { reachableWeightKg, reachableDate } = assessment;
-  return { ...figures, status: 'unreachable', reachableWeightKg, reachableDate };
+  const { baseKcal, minBaseKcal } = calculateEnergyPlan({
+    ...input,
+    profile: { ...profile, dietBreakStartDates: [] },
+  });
+  const isAtCalorieFloor = Math.round(baseKcal - minBaseKcal) === 0;
+  return { ...figures, status: 'unreachable', reachableWeightKg, reachableDate, isAtCalorieFloor };
 }
 
 /**

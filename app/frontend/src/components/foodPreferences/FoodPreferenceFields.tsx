@@ -8,9 +8,18 @@ import {
 import xor from 'lodash/xor';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Banner, Chip, Row, Section, Text } from '@/components/ui';
+import { Banner, Chip, Row, Section, Text, useTheme } from '@/components/ui';
+
+function ChipGroup({ children }: { children: ReactNode }): ReactNode {
+  const { isLargeText } = useTheme();
+  // At normal text size, the margin of each chip's touch target separates the rows.
+  return (
+    <Row wrap style={!isLargeText && { rowGap: 0 }}>
+      {children}
+    </Row>
+  );
+}
 
 export interface FoodPreferencesProps {
   value: FoodPreferences;
@@ -28,7 +37,7 @@ export function FoodPreferenceFields({ value, onChange }: FoodPreferencesProps):
   return (
     <>
       <Section title={t('foodPreferences.dietTitle')}>
-        <Row wrap style={styles.chips}>
+        <ChipGroup>
           {DIETS.map((diet) => (
             <Chip
               key={diet}
@@ -37,10 +46,10 @@ export function FoodPreferenceFields({ value, onChange }: FoodPreferencesProps):
               onPress={() => onChange({ ...value, diet })}
             />
           ))}
-        </Row>
+        </ChipGroup>
       </Section>
       <Section title={t('foodPreferences.exclusionsTitle')}>
-        <Row wrap style={styles.chips}>
+        <ChipGroup>
           {EXCLUSIONS.map((exclusion) => (
             <Chip
               key={exclusion}
@@ -49,7 +58,7 @@ export function FoodPreferenceFields({ value, onChange }: FoodPreferencesProps):
               onPress={() => toggleExclusion(exclusion)}
             />
           ))}
-        </Row>
+        </ChipGroup>
         {findUnworkableGroups(value).map((group) => (
           <Banner
             key={group}
@@ -67,7 +76,3 @@ export function FoodPreferenceFields({ value, onChange }: FoodPreferencesProps):
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
-});

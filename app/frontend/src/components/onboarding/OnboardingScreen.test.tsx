@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { getActivePlan, runAction } from '@/actions/action';
 import { readPlanDays } from '@/db/plan';
@@ -83,6 +84,19 @@ test('keeps the answers of a step after going back', async () => {
   await submitStep();
 
   expect(screen.getByLabelText('Current weight')).toHaveDisplayValue('82,5');
+});
+
+test("Android's back button opens the previous step", async () => {
+  await renderApp({ scenario: null });
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await submitStep();
+  platform.restore();
+  const [[, handleBackPress]] = addEventListener.mock.calls;
+
+  act(() => void handleBackPress());
+
+  expect(screen.getByLabelText('Step 1 of 5')).toBeOnTheScreen();
 });
 
 test('blocks a weight of 20 kg with a range error', async () => {

@@ -7,17 +7,15 @@ import { Text } from '@/components/ui';
 
 import { FIELD_NAMES_BY_SECTION } from './formSections';
 
-/** Names the invalid body fields above the submit button, since they can be scrolled out of view. */
+/** Counts the invalid body fields above the submit button, since they can be scrolled out of view. */
 export function BodyErrorSummary(): ReactNode {
   const { t } = useTranslation();
   const { errors } = useFormState<ProfileFormValues>();
-  const labels = FIELD_NAMES_BY_SECTION.body
-    .filter((fieldName) => errors[fieldName])
-    .map((fieldName) => t(`profile.fields.${fieldName}`));
-  if (labels.length === 0) return null;
+  const count = FIELD_NAMES_BY_SECTION.body.filter((fieldName) => errors[fieldName]).length;
+  if (count === 0) return null;
   return (
-    <Text variant="caption" color="danger" align="center" numberOfLines={2}>
-      {t('profile.invalidFields', { fields: labels.join(t('common.separator')) })}
+    <Text variant="caption" color="danger" align="center">
+      {t('profile.invalidFields', { count })}
     </Text>
   );
 }

@@ -27,6 +27,7 @@ import { useProfileField, useProfileValue } from './useProfileForm';
 
 /** The birth date picker opens about 30 years before today. */
 const DEFAULT_AGE_IN_DAYS = 10_957;
+const MIN_SEGMENTED_FIELD_WIDTH = 150;
 
 function SexField(): ReactNode {
   const { t } = useTranslation();
@@ -104,6 +105,8 @@ function MeasurementField({ name, unit, isOptional, parseText }: MeasurementFiel
       unit={unit}
       placeholder={isOptional ? t('profile.optional') : undefined}
       variant={value.text ? 'numeric' : 'body'}
+      // Android selects the text again on the next layout, which the first digit's font change causes.
+      selectTextOnFocus={false}
       error={error}
       value={value.text}
       onChangeText={(text) => setValue(parseText(text))}
@@ -122,7 +125,7 @@ export function BodyFields({ today }: { today: LocalDate }): ReactNode {
   };
   return (
     <>
-      <FieldRow>
+      <FieldRow minFieldWidth={MIN_SEGMENTED_FIELD_WIDTH}>
         <SexField />
         <UnitsField />
       </FieldRow>

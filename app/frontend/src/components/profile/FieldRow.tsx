@@ -1,26 +1,21 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { Row, useTheme } from '@/components/ui';
 import { SPACING } from '@/constants/layout';
 
-const MIN_FIELD_WIDTH = 150;
+interface FieldRowProps {
+  minFieldWidth?: number;
+  children: ReactNode;
+}
 
 /** Fields of equal width side by side, or stacked if the window is too narrow for that. */
-export function FieldRow({ children }: { children: ReactNode }): ReactNode {
+export function FieldRow({ minFieldWidth = 130, children }: FieldRowProps): ReactNode {
   const { isLargeText } = useTheme();
+  const fieldStyle: ViewStyle = { flexGrow: 1, flexBasis: isLargeText ? '100%' : minFieldWidth };
   return (
     <Row wrap align="flex-start" gap={SPACING.cardGap}>
-      {Children.map(
-        children,
-        (field) =>
-          field && <View style={isLargeText ? styles.fullWidth : styles.field}>{field}</View>,
-      )}
+      {Children.map(children, (field) => field && <View style={fieldStyle}>{field}</View>)}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH },
-  fullWidth: { width: '100%' },
-});

@@ -19,6 +19,7 @@ export function HeightFields(): ReactNode {
       value: value.text[part],
       onChangeText: (text) => setValue(parseHeightInput({ ...value.text, [part]: text }, units)),
       onBlur: validate,
+      selectTextOnFocus: false,
     };
   }
 

@@ -36,13 +36,13 @@ export function MealTimesCard({ schedule }: { schedule: MealSchedule }): ReactNo
         </View>
         <Icon name="moon" size={18} color="textMuted" />
       </Row>
-      <Row wrap gap={0} style={styles.times}>
+      <Row wrap gap={10}>
         {mealTimes.map((time, index) => (
-          <Column key={time} accessible style={{ width: isLargeText ? '50%' : '33%' }}>
+          <Column key={time} accessible style={{ width: isLargeText ? '47%' : '30%' }}>
             <Text variant="caption" color="textMuted">
               {t('nutrition.mealName', { number: index + 1 })}
             </Text>
-            <TimeFigure time={time} size={28} />
+            <TimeFigure time={time} />
           </Column>
         ))}
       </Row>
@@ -51,7 +51,7 @@ export function MealTimesCard({ schedule }: { schedule: MealSchedule }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  card: { marginTop: 4 },
+  card: { gap: 14, marginTop: 4 },
   track: { flex: 1, height: TRACK_HEIGHT, borderRadius: RADIUS.pill },
   marker: {
     position: 'absolute',
@@ -62,5 +62,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     borderWidth: 3,
   },
-  times: { rowGap: 8 },
 });

@@ -78,7 +78,7 @@ export function ProfileScreen(): ReactNode {
         }
         footer={
           <>
-            <BodyErrorSummary />
+            {tab === 'body' && <BodyErrorSummary />}
             <Button label={t('profile.review.open')} onPress={reviewChanges} />
           </>
         }

@@ -14,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { DayTypeBars, MacroLine, SafetyLimitBanner } from '@/components/nutrition';
-import { Button, Column, Figure, ListCard, Row, Sheet, Text } from '@/components/ui';
+import { Button, Column, Figure, ListCard, Row, Sheet, Text, useTheme } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 import { useWeightFormatter } from '@/i18n/useWeightFormatter';
 import { useActivePlan } from '@/queries/activePlan';
@@ -28,6 +28,7 @@ interface TargetsRowProps {
 function TargetsRow({ targets, previousKcal }: TargetsRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
+  const { isLargeText } = useTheme();
   return (
     <Row wrap justify="space-between" style={styles.row}>
       <Column gap={2}>
@@ -37,7 +38,7 @@ function TargetsRow({ targets, previousKcal }: TargetsRowProps): ReactNode {
         </Row>
         <MacroLine macros={toMacros(targets)} />
       </Column>
-      <Column align="flex-end">
+      <Column align={isLargeText ? 'flex-start' : 'flex-end'}>
         <Figure size={28} value={formatNumber(targets.kcal)} unit={t('units.kcal')} />
         {targets.kcal !== previousKcal && (
           <Text variant="caption" color="textMuted">

@@ -1,4 +1,5 @@
 import type { TargetOutlook, UnitSystem } from '@macrocycle/core';
+import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,12 +24,15 @@ function useOutlookMessage(outlook: TargetOutlook, units: UnitSystem): string {
     return t(`profile.outlook.${outlook.status}`, { target, forecast });
   }
 
-  const reachableWeight = formatWeight(outlook.reachableWeightKg);
-  if (outlook.reachableDate === null) {
-    return t('profile.outlook.unreachable', { target, reachableWeight });
-  }
-  const date = formatDate(outlook.reachableDate, 'full');
-  return t('profile.outlook.reachableLater', { target, reachableWeight, date });
+  const { isAtCalorieFloor, reachableWeightKg, reachableDate } = outlook;
+  return compact([
+    t('profile.outlook.unreachable', { target }),
+    t(`profile.outlook.${isAtCalorieFloor ? 'reachableAtFloor' : 'reachableWithCheckIns'}`, {
+      reachableWeight: formatWeight(reachableWeightKg),
+    }),
+    reachableDate &&
+      t('profile.outlook.reachableDate', { date: formatDate(reachableDate, 'full') }),
+  ]).join(' ');
 }
 
 interface TargetOutlookCardProps {

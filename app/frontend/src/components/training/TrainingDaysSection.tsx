@@ -9,9 +9,9 @@ import sortBy from 'lodash/sortBy';
 import xor from 'lodash/xor';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Card, Icon, Section, Text, TimeField, Touchable } from '@/components/ui';
+import { Card, Icon, Row, Section, Text, TimeField, Touchable } from '@/components/ui';
 import { RADIUS } from '@/constants/layout';
 import { useFormatter } from '@/i18n/useFormatter';
 import { useActivePlan } from '@/queries/activePlan';
@@ -34,11 +34,7 @@ export function TrainingDaysSection({ profile, onChange }: TrainingDaysSectionPr
 
   return (
     <Section title={t('training.daysTitle')}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.weekdays}
-      >
+      <Row gap={0} style={styles.weekdays}>
         {listDates(getWeekStartDate(today), DAYS_PER_WEEK).map((date, weekdayIndex) => {
           const isSelected = trainingWeekdays.includes(weekdayIndex);
           return (
@@ -60,7 +56,7 @@ export function TrainingDaysSection({ profile, onChange }: TrainingDaysSectionPr
             </Touchable>
           );
         })}
-      </ScrollView>
+      </Row>
       {meal?.trainingRole ? (
         <TimeField
           label={t('training.time')}
@@ -81,8 +77,9 @@ export function TrainingDaysSection({ profile, onChange }: TrainingDaysSectionPr
 }
 
 const styles = StyleSheet.create({
-  weekdays: { flexGrow: 1, gap: 2 },
-  weekday: { flex: 1, paddingHorizontal: 1 },
+  // In a 320-point window, the seven touch targets overflow evenly into the screen padding.
+  weekdays: { justifyContent: 'center', marginHorizontal: -2 },
+  weekday: { flex: 1, paddingHorizontal: 2 },
   weekdayCard: {
     alignItems: 'center',
     gap: 4,

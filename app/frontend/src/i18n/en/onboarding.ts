@@ -7,11 +7,11 @@ export const onboarding = {
   privacyNote: 'No account. Your plan stays on this phone.',
   steps: {
     goal: {
-      title: 'What are you dieting for?',
+      title: 'What are you dieting\u00a0for?',
       description: 'Your goal sets the pace. Change it any time.',
     },
     targetDate: {
-      title: 'When is the big day?',
+      title: 'When is the big\u00a0day?',
       description: 'Your plan counts down to it, week by week.',
     },
     body: {
@@ -23,7 +23,7 @@ export const onboarding = {
       description: 'Count your work as well as your training.',
     },
     schedule: {
-      title: 'How does your day run?',
+      title: 'How does your day\u00a0run?',
       description: 'Meals are spaced to keep you ahead of hunger.',
     },
   },

@@ -23,7 +23,7 @@ export const profile = {
   heightRange: {
     metric: '{{min}} and {{max}}\u00a0cm',
     imperial:
-      '{{min.feet}}\u00a0ft {{min.inches}}\u00a0in and {{max.feet}}\u00a0ft {{max.inches}}\u00a0in',
+      '{{min.feet}}\u00a0ft\u00a0{{min.inches}}\u00a0in and {{max.feet}}\u00a0ft\u00a0{{max.inches}}\u00a0in',
   },
   goal: {
     competition: {
@@ -46,6 +46,11 @@ export const profile = {
     label: { competition: 'Show date', event: 'Event date' },
     presetsLabel: 'Or count weeks from today',
     countdown: { competition: 'Until show day', event: 'Until your event' },
+    emptyTitle: 'Your countdown starts here',
+    emptyDescription: {
+      competition: 'A longer prep lets you lose slowly and keep more muscle.',
+      event: 'The more time you have, the gentler the pace can be.',
+    },
     weekUnit_one: 'week',
     weekUnit_other: 'weeks',
     dayUnit_one: 'day',
@@ -69,10 +74,12 @@ export const profile = {
     onPlan: 'By the formula, this plan takes you to about {{forecast}} as it stands.',
     needsCheckIns:
       'By the formula, this plan takes you to about {{forecast}}. Reaching {{target}} takes the calorie cuts of weekly check-ins, part of Macrocycle Pro.',
-    unreachable:
-      "{{target}} can't be reached safely by then. Even with the weekly check-ins of Macrocycle Pro, the lowest safe weight is {{reachableWeight}}.",
-    reachableLater:
-      "{{target}} can't be reached safely by then. With the weekly check-ins of Macrocycle Pro, you could reach {{reachableWeight}} on the day, or {{target}} by {{date}}.",
+    unreachable: "{{target}} can't be reached safely by then.",
+    reachableAtFloor:
+      'Your calories are already at their safe minimum, which gives {{reachableWeight}}.',
+    reachableWithCheckIns:
+      'With the weekly check-ins of Macrocycle Pro, you could get to {{reachableWeight}}.',
+    reachableDate: 'The earliest date for your target is {{date}}.',
     useWeight: 'Aim for {{weight}}',
     useDate: 'Move the date',
   },
@@ -81,7 +88,7 @@ export const profile = {
     reduced:
       'Meals need 2 hours between them, so your day fits {{mealCount}} meals instead of {{mealsPerDay}}.',
     suggested:
-      'Your last meal is over 4 hours before bed. {{mealCount}} meals would cover your day.',
+      'Your last meal is over 4 hours before bed. {{mealCount}}\u00a0meals would cover your day.',
     useSuggested: 'Use {{mealCount}} meals',
   },
   errors: {
@@ -102,7 +109,8 @@ export const profile = {
     activityMissing: 'Choose the level closest to your week.',
     awakeTimeTooShort: 'Leave at least {{minAwakeHours}} hours between waking and sleep.',
   },
-  invalidFields: 'Still to check: {{fields}}',
+  invalidFields_one: '1 answer needs a look.',
+  invalidFields_other: '{{count}} answers need a look.',
   review: {
     open: 'Review changes',
     title: 'Your new targets',
@@ -117,7 +125,7 @@ export const profile = {
   discard: {
     title: 'Discard your changes?',
     message: "They haven't been saved, so your plan stays as it is.",
-    confirm: 'Discard',
-    cancel: 'Keep editing',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
   },
 } as const;
