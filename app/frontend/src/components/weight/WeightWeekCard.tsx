@@ -53,6 +53,7 @@ interface WeightWeekCardProps {
 
 export function WeightWeekCard({ week, onEntryPress }: WeightWeekCardProps): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const { formatDate } = useFormatter();
   const { formatWeight } = useWeightFormatter(useActivePlan().profile.units);
   return (
@@ -72,7 +73,7 @@ export function WeightWeekCard({ week, onEntryPress }: WeightWeekCardProps): Rea
           // An index key lets FlashList reuse the rows when it recycles the card.
           <ListRow
             key={index}
-            title={formatDate(entry.date, 'shortWeekdayMonthDay')}
+            title={formatDate(entry.date, isLargeText ? 'monthDay' : 'shortWeekdayMonthDay')}
             trailing={<EntryValue entry={entry} />}
             onPress={() => onEntryPress(entry)}
           />
