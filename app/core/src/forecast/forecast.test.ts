@@ -81,6 +81,16 @@ test('holds the weight during a diet break', () => {
   ]);
 });
 
+test('splits the week in which a diet break ends', () => {
+  const today = addDays(MONDAY, 2);
+  const profile = createProfile({ dietBreakStartDates: [today] });
+
+  expect(calculateForecast({ ...FIRST_DAY, profile, today })?.weeks.slice(1, 3)).toMatchObject([
+    { weekNumber: 2, date: addDays(MONDAY, 7), isDietBreak: true },
+    { weekNumber: 2, date: addDays(MONDAY, 9), isDietBreak: false },
+  ]);
+});
+
 test('stops at BMI 18.5', () => {
   const profile = createProfile({ startWeightKg: 62 });
 

@@ -3,13 +3,13 @@ import sumBy from 'lodash/sumBy';
 
 import { addDays, countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '../calendar';
 import { countDietDays, getCurrentWeightKg, type WeightTrend } from '../progress';
-import { calculateEnergyPlan, getTargetDate, type EnergyPlan } from '../targets';
+import { calculateEnergyPlan, findDietBreak, getTargetDate, type EnergyPlan } from '../targets';
 import { listAcceptedCheckIns, type CheckIn } from './checkIn';
 import { getDietWeek } from './dietWeek';
 import { KCAL_PER_KG, predictDailyLossKg } from './energyBalance';
 import { calculateObservedTrend, extrapolateWeightKg, type WeightHistory } from './observedTrend';
 
-const SCHEDULE_TOLERANCE_KG = 1;
+export const SCHEDULE_TOLERANCE_KG = 1;
 
 export interface ForecastInput extends WeightHistory {
   checkIns: readonly CheckIn[];
@@ -17,7 +17,7 @@ export interface ForecastInput extends WeightHistory {
 
 export interface ProjectedWeek extends Pick<EnergyPlan, 'targetsByDayType' | 'isDietBreak'> {
   weekNumber: number;
-  /** The week's first day, or today in the current week. The other fields describe this date. */
+  /** Today, a week's first day or the day after a diet break. The other fields describe it. */
   date: LocalDate;
   weightKg: number;
 }
@@ -26,6 +26,8 @@ export type ScheduleStatus = 'ahead' | 'onSchedule' | 'behind';
 
 export interface Forecast {
   source: 'formula' | 'trend';
+  /** The expenditure above the formula's maintenance that explains the trend, 0 without one. */
+  expenditureOffsetKcal: number;
   /** Today's weight: on the trend if there is one. */
   currentWeightKg: number;
   targetDate: LocalDate;
@@ -35,7 +37,7 @@ export interface Forecast {
   weeklyLossKg: number;
   /** Null without a target weight. */
   status: ScheduleStatus | null;
-  /** The current week and every later one before `targetDate`. */
+  /** The current week and every later one before `targetDate`. The end of a break splits a week. */
   weeks: ProjectedWeek[];
 }
 
@@ -88,8 +90,10 @@ export function calculateForecast(input: ForecastInput): Forecast | null {
   let weightKg = currentWeightKg;
   for (let date = today; date < targetDate; date = addDays(date, 1)) {
     const { weekNumber } = getDietWeek(profile, date);
-    if (weekNumber !== weeks.at(-1)?.weekNumber) {
-      const { targetsByDayType, isDietBreak } = calculateEnergyPlan({ profile, weightKg, date });
+    const isDietBreak = findDietBreak(profile, date) !== null;
+    const lastWeek = weeks.at(-1);
+    if (weekNumber !== lastWeek?.weekNumber || isDietBreak !== lastWeek.isDietBreak) {
+      const { targetsByDayType } = calculateEnergyPlan({ profile, weightKg, date });
       weeks.push({ weekNumber, date, weightKg, targetsByDayType, isDietBreak });
     }
     weightKg -= predictDailyLossKg({ profile, weightKg, date }, offsetKcal);
@@ -99,6 +103,7 @@ export function calculateForecast(input: ForecastInput): Forecast | null {
   const { targetWeightKg } = profile;
   return {
     source: trend ? 'trend' : 'formula',
+    expenditureOffsetKcal: offsetKcal,
     currentWeightKg,
     targetDate,
     forecastWeightKg: weightKg,

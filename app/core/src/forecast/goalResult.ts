@@ -5,7 +5,7 @@ import { getWeightKgOnDate, type WeightEntry } from '../progress';
 import { getTargetDate } from '../targets';
 import type { WeightHistory } from './observedTrend';
 
-const MAX_FINAL_ENTRY_DISTANCE_DAYS = 7;
+export const MAX_FINAL_ENTRY_DISTANCE_DAYS = 7;
 
 export interface GoalResult {
   startWeightKg: number;

@@ -7,4 +7,7 @@ export * from './dietWeek';
 export { KCAL_PER_KG } from './energyBalance';
 export * from './forecast';
 export * from './goalResult';
+export * from './planBasis';
+export * from './planOverview';
+export type { TargetStatus } from './targetStatus';
 export * from './targetWeight';

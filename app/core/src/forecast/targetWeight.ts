@@ -19,6 +19,11 @@ interface WeightGoal {
   targetWeightKg: number;
 }
 
+interface SimulationState extends TargetsInput {
+  /** The expenditure above the formula's maintenance. Defaults to 0. */
+  expenditureOffsetKcal?: number;
+}
+
 export interface RequiredPace {
   weeklyLossKg: number;
   weeklyLossPct: number;
@@ -65,23 +70,23 @@ export function calculateMaxWeeklyLossKg(weightKg: number): number {
 }
 
 /** Returns the next day of the fastest safe plan, in which every check-in takes the largest step. */
-function advanceFastestPlan(state: TargetsInput): TargetsInput {
+function advanceFastestPlan(state: SimulationState): SimulationState {
   const { weightKg, date } = state;
   const stepKcal = countDaysSinceScheduledCheckIn(state.profile, date) === 0 ? -MAX_STEP_KCAL : 0;
   const profile = { ...state.profile, adjustmentKcal: state.profile.adjustmentKcal + stepKcal };
   const lossKg = Math.min(
-    predictDailyLossKg({ profile, weightKg, date }),
+    predictDailyLossKg({ profile, weightKg, date }, state.expenditureOffsetKcal),
     calculateMaxWeeklyLossKg(weightKg) / DAYS_PER_WEEK,
   );
-  return { profile, weightKg: weightKg - Math.max(0, lossKg), date: addDays(date, 1) };
+  return { ...state, profile, weightKg: weightKg - Math.max(0, lossKg), date: addDays(date, 1) };
 }
 
 /** Follows the fastest safe plan until it reaches `minWeightKg` or `dayCount` days have passed. */
 function simulateFastestPlan(
-  initialState: TargetsInput,
+  initialState: SimulationState,
   minWeightKg: number,
   dayCount: number,
-): TargetsInput {
+): SimulationState {
   let state = initialState;
   for (let day = 0; day < dayCount && state.weightKg > minWeightKg; day += 1) {
     state = advanceFastestPlan(state);
@@ -93,11 +98,8 @@ function simulateFastestPlan(
  * Returns whether the profile's target weight can be reached safely from `weightKg` on `date`.
  * Returns null without a target weight or a future target date.
  */
-export function assessTargetWeight({
-  profile,
-  weightKg,
-  date,
-}: TargetsInput): TargetAssessment | null {
+export function assessTargetWeight(input: SimulationState): TargetAssessment | null {
+  const { profile, weightKg, date } = input;
   const { targetWeightKg } = profile;
   const targetDate = getTargetDate(profile);
   if (targetWeightKg === null || targetDate === null || targetDate <= date) return null;
@@ -107,7 +109,7 @@ export function assessTargetWeight({
   const thresholdKg = targetWeightKg + ROUNDING_TOLERANCE_KG;
   const onTargetDate = simulateFastestPlan(
     // Without a target date the deficit continues, as it would if the user postponed the date.
-    { profile: { ...profile, targetDate: null }, weightKg, date },
+    { ...input, profile: { ...profile, targetDate: null } },
     thresholdKg,
     countDaysBetween(date, targetDate),
   );

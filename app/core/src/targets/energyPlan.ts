@@ -45,6 +45,8 @@ export interface EnergyPlan extends BaseKcalRule {
   /** The part of `profile.adjustmentKcal` that the bounds admit. */
   appliedAdjustmentKcal: number;
   meanDayKcal: number;
+  /** The deficit of `formulaKcal` as a share of maintenance. */
+  formulaDeficitShare: number;
   /** The actual deficit as a share of maintenance, never negative. */
   deficitShare: number;
   /** Whether no deficit remains, for any reason. */
@@ -120,6 +122,7 @@ export function calculateEnergyPlan({ profile, weightKg, date }: TargetsInput): 
     baseKcal,
     appliedAdjustmentKcal,
     meanDayKcal: cycle.meanDayKcal,
+    formulaDeficitShare: 1 - rule.formulaKcal / maintenanceKcal,
     deficitShare,
     isAtMaintenance: deficitShare === 0,
     isDeficitSuspended,
