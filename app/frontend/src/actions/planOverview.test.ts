@@ -1,0 +1,38 @@
+import { addDays, listDates, toInstant, type ProfileInput } from '@macrocycle/core';
+
+import { writeWeightEntries } from '@/db/weightEntries';
+import { createTestDatabase, FIRST_DAY, MONDAY } from '@/testing/testDatabase';
+
+import { runAction } from './action';
+import { findGoalResult, getPlanOverview } from './planOverview';
+
+const ENTRY_COUNT = 300;
+const NOW = toInstant(addDays(MONDAY, ENTRY_COUNT), '12:00');
+
+/** Stores more daily entries than `readLatestWeightEntries` returns: 90 kg, less 0.05 kg a day. */
+async function createLongHistory(profile: Partial<ProfileInput>) {
+  const database = await createTestDatabase({ ...FIRST_DAY, profile });
+  const entries = listDates(MONDAY, ENTRY_COUNT).map((date, dayIndex) => ({
+    id: date,
+    date,
+    weightKg: 90 - 0.05 * dayIndex,
+  }));
+  await database.runTransaction((connection) => writeWeightEntries(connection, entries));
+  return database;
+}
+
+test('the goal result reads start and final weights that are older than the latest entries', async () => {
+  const database = await createLongHistory({ targetDate: addDays(MONDAY, 100) });
+
+  const result = await runAction(database, findGoalResult, undefined, NOW);
+
+  expect(result).toMatchObject({ startWeightKg: 90, finalWeightKg: 85 });
+});
+
+test('the lean mass reads a weigh-in that is older than the latest entries', async () => {
+  const database = await createLongHistory({ bodyFatPct: 20, bodyFatDate: MONDAY });
+
+  const { currentComposition } = await runAction(database, getPlanOverview, undefined, NOW);
+
+  expect(currentComposition?.leanMassKg).toBe(72);
+});

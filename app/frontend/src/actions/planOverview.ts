@@ -1,0 +1,57 @@
+import {
+  addDays,
+  calculateGoalResult,
+  calculatePlanOverview,
+  getTargetDate,
+  getWeekEndDate,
+  getWeekStartDate,
+  MAX_FINAL_ENTRY_DISTANCE_DAYS,
+  type GoalResult,
+  type PlanOverview,
+  type PlanOverviewInput,
+} from '@macrocycle/core';
+import unionBy from 'lodash/unionBy';
+
+import { readCheckInsFrom } from '@/db/checkIns';
+import { readPlanDays } from '@/db/plan';
+import { readLatestWeightEntries } from '@/db/weightEntries';
+import { readWeightPeriod } from '@/db/weightPeriods';
+
+import { getActivePlan, type ActionContext } from './action';
+
+export async function readPlanOverviewInput(context: ActionContext): Promise<PlanOverviewInput> {
+  const { connection } = context;
+  const { profile, today } = await getActivePlan(context);
+  // The weigh-in that determines the lean mass can be older than the latest entries.
+  const bodyFatEntries = profile.bodyFatDate
+    ? await readWeightPeriod(connection, profile.bodyFatDate)
+    : [];
+  return {
+    profile,
+    today,
+    weightEntries: unionBy(await readLatestWeightEntries(connection), bodyFatEntries, 'date'),
+    checkIns: await readCheckInsFrom(connection, profile.dietStartDate),
+    weekDays: await readPlanDays(connection, getWeekStartDate(today), getWeekEndDate(today)),
+  };
+}
+
+export async function getPlanOverview(context: ActionContext): Promise<PlanOverview> {
+  return calculatePlanOverview(await readPlanOverviewInput(context));
+}
+
+/** Returns null before the target date, and if no weigh-in lies near it. */
+export async function findGoalResult(context: ActionContext): Promise<GoalResult | null> {
+  const { connection } = context;
+  const { profile, today } = await getActivePlan(context);
+  const targetDate = getTargetDate(profile);
+  if (!targetDate) return null;
+
+  const startEntries = await readWeightPeriod(connection, profile.dietStartDate);
+  const finalEntries = await readWeightPeriod(
+    connection,
+    addDays(targetDate, -MAX_FINAL_ENTRY_DISTANCE_DAYS),
+    addDays(targetDate, MAX_FINAL_ENTRY_DISTANCE_DAYS),
+  );
+  const weightEntries = unionBy(startEntries, finalEntries, 'date');
+  return calculateGoalResult({ profile, weightEntries, today });
+}

@@ -1,0 +1,1 @@
+export { YourPlanScreen as default } from '@/components/yourPlan/YourPlanScreen';
