@@ -56,7 +56,7 @@ export const test = baseTest.extend<DisplayOptions & AppFixtures>({
       const query = new URLSearchParams({ launch: JSON.stringify(launchOptions) });
       await page.clock.install({ time });
       await page.goto(`${path}${path.includes('?') ? '&' : '?'}${query}`);
-      await page.getByRole('main').getByText(/\w/).first().waitFor();
+      await page.getByRole('main').getByText(/\w/).filter({ visible: true }).first().waitFor();
       await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
     });
   },

@@ -13,20 +13,23 @@ interface ChipProps {
   label: string;
   /** Makes the chip a checkbox. Without it the chip is a button. */
   isSelected?: boolean;
+  /** Makes a selectable chip a radio button. */
+  isExclusive?: boolean;
   icon?: IconName;
   onPress: () => void;
 }
 
-export function Chip({ label, isSelected, icon, onPress }: ChipProps): ReactNode {
+export function Chip({ label, isSelected, isExclusive, icon, onPress }: ChipProps): ReactNode {
   const { colors } = useTheme();
   const foreground = isSelected ? 'background' : 'text';
   const colorStyle = isSelected
     ? { backgroundColor: colors.text, borderColor: colors.text }
     : { backgroundColor: colors.surface, borderColor: colors.border };
   const displayedIcon = isSelected ? 'checkmark' : icon;
+  const selectableRole = isExclusive ? 'radio' : 'checkbox';
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
+      role={isSelected === undefined ? 'button' : selectableRole}
       aria-checked={isSelected}
       onPress={onPress}
       style={styles.touchable}

@@ -12,8 +12,8 @@ import { SPACING } from '@/constants/layout';
 
 import { useTheme } from './theme';
 
-/** The space kept under a focused input for its error message. */
-const FOCUSED_INPUT_MARGIN = 40;
+/** The space kept under a focused input for its hint or error message. */
+const FOCUSED_INPUT_MARGIN = 72;
 
 interface ScreenProps {
   /** Fixed above the content. */

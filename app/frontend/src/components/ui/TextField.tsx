@@ -43,15 +43,7 @@ export function TextField({
 
 /** A `TextField` with a decimal keypad. `returnKeyType` adds a Done button to the iOS keypad. */
 export function NumberField(props: TextFieldProps): ReactNode {
-  return (
-    <TextField
-      variant="numeric"
-      inputMode="decimal"
-      returnKeyType="done"
-      selectTextOnFocus
-      {...props}
-    />
-  );
+  return <TextField variant="numeric" inputMode="decimal" returnKeyType="done" {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -43,6 +43,7 @@ function ToastView({ message, action }: ToastOptions): ReactNode {
       </Text>
       {action && (
         <Touchable
+          style={styles.action}
           onPress={() => {
             hideToast();
             action.onPress();
@@ -86,5 +87,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.card,
     borderRadius: RADIUS.control,
   },
+  action: { maxWidth: '45%' },
   message: { flex: 1, paddingVertical: 10 },
 });
