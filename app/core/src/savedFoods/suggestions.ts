@@ -1,7 +1,8 @@
 import differenceBy from 'lodash/differenceBy';
+import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
-import { isFoodAllowed, type Food } from '../foods';
+import { FOOD_GROUPS, isFoodAllowed, type Food } from '../foods';
 import { findReplacedItem, type MealSlot } from '../meals/presetGrams';
 import { rankStaples, type StapleRankingOptions } from '../meals/rankStaples';
 import { isPreferredState, isSameFood } from '../meals/stapleStates';
@@ -36,7 +37,10 @@ export interface SuggestionSection {
 function listStaples(options: SuggestionOptions): Food[] {
   const { slot, preferredFoodIds } = options;
   if (slot) return rankStaples(slot, options).map(({ food }) => food);
-  return STAPLES_BY_POPULARITY.filter((staple) => isPreferredState(staple, preferredFoodIds));
+  return sortBy(
+    STAPLES_BY_POPULARITY.filter((staple) => isPreferredState(staple, preferredFoodIds)),
+    ({ group }) => FOOD_GROUPS.indexOf(group),
+  );
 }
 
 /**

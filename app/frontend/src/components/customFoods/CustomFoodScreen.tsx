@@ -77,14 +77,11 @@ function CustomFoodForm({ target, library }: FoodTargetProps): ReactNode {
   const { mutate: saveCustomFood, isPending } = useSaveCustomFood();
 
   function submitForm(onSaved: (food: SavedFood) => void): void {
-    void handleSubmit(
-      (label) =>
-        saveCustomFood({ id, barcode, label }, (food) => {
-          reset(getValues());
-          onSaved(food);
-        }),
-      // The invalid field can be scrolled out of view.
-      () => showToast({ message: t('customFoods.invalid') }),
+    void handleSubmit((label) =>
+      saveCustomFood({ id, barcode, label }, (food) => {
+        reset(getValues());
+        onSaved(food);
+      }),
     )();
   }
 

@@ -5,7 +5,7 @@ import {
   type FoodLabelErrorCode,
 } from '@macrocycle/core';
 import { Children, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, type RefCallBack } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -27,6 +27,8 @@ import type { AmountFieldName, LabelFormControl } from './labelForm';
 const CONFLICT_FIELD_NAMES: AmountFieldName[] = ['servingGrams', 'kcal', 'fat'];
 
 interface InputProps {
+  /** Lets the form focus the first invalid field, which scrolls it into view. */
+  ref: RefCallBack;
   value: string;
   error: string | undefined;
   onChangeText: (text: string) => void;
@@ -48,6 +50,7 @@ function useInputProps(
     maxLength: MAX_LABEL_TEXT_LENGTH,
   };
   return {
+    ref: field.ref,
     value: field.value,
     error: messageKey && t(`customFoods.error.${messageKey}`, limits),
     onChangeText: field.onChange,

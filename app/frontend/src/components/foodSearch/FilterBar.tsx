@@ -43,5 +43,5 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  switchRow: { minHeight: MIN_TOUCH_SIZE },
+  switchRow: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 6 },
 });

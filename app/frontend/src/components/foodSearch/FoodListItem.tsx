@@ -35,7 +35,7 @@ export function FoodListItem({
   const colorStyle = { backgroundColor: colors.surface, borderColor: colors.border };
   return (
     <View style={[styles.item, colorStyle, isFirst && styles.first, isLast && styles.last]}>
-      <Row gap={0}>
+      <Row gap={0} align="flex-start">
         <Touchable onPress={() => onPick(food)} style={styles.food}>
           <FoodRow food={food} slot={target.slot} />
         </Touchable>
@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.cardGap,
   },
   food: { flex: 1, paddingVertical: 11 },
-  actions: { marginRight: -12 },
+  actions: { marginTop: 8, marginRight: -12 },
 });

@@ -10,13 +10,32 @@ import {
 import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { usePortionFormatter } from '@/components/gramsSheet/usePortionFormatter';
 import { FoodAmount, FoodIcon, MacroLine } from '@/components/nutrition';
 import { Column, Icon, Row, Text, useTheme } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 import { useActivePlan } from '@/queries/activePlan';
+
+/** The name, with a star after its last word if `food` is a staple. */
+function FoodName({ food: { name, staple } }: { food: Food }): ReactNode {
+  const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  if (!staple) {
+    return (
+      <Text variant="bodyStrong" numberOfLines={isLargeText ? undefined : 3}>
+        {name}
+      </Text>
+    );
+  }
+  return (
+    <Text variant="bodyStrong" aria-label={t('foodSearch.stapleName', { name })}>
+      {`${name}\u00a0`}
+      <Icon name="star" size={12} color="accentText" />
+    </Text>
+  );
+}
 
 /** The brand, state and serving, such as "cooked · 3 oz (85 g)". */
 function ServingCaption({ food }: { food: Food }): ReactNode {
@@ -90,29 +109,20 @@ interface FoodRowProps {
 
 /** A food with its macros per 100 g, the amount that the user would eat, and its effect. */
 export function FoodRow({ food, slot }: FoodRowProps): ReactNode {
-  const { t } = useTranslation();
-  const { isLargeText } = useTheme();
   const preview = slot && previewFood(slot, food);
   const grams = preview?.grams ?? getServingGrams(food);
   return (
-    <Row gap={12}>
+    <Row gap={12} align="flex-start">
       <FoodIcon foodId={food.id} group={food.group} />
       <Column fill gap={2}>
-        <Row>
+        <Row align="flex-start">
           <Column fill>
-            <Row gap={5}>
-              <Text variant="bodyStrong" numberOfLines={isLargeText ? undefined : 3}>
-                {food.name}
-              </Text>
-              {food.staple && (
-                <View accessible role="img" aria-label={t('foodSearch.staple')}>
-                  <Icon name="star" size={12} color="accentText" />
-                </View>
-              )}
-            </Row>
+            <FoodName food={food} />
             <ServingCaption food={food} />
           </Column>
-          <FoodAmount grams={grams} basisUnit={food.basisUnit} />
+          <Column justify="center" style={styles.amount}>
+            <FoodAmount grams={grams} basisUnit={food.basisUnit} />
+          </Column>
         </Row>
         <Row wrap justify="space-between" style={styles.notes}>
           <MacroLine macros={food.per100g} />
@@ -125,6 +135,7 @@ export function FoodRow({ food, slot }: FoodRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  amount: { minHeight: 38 },
   notes: { rowGap: 0 },
   warning: { marginTop: 2 },
 });

@@ -8,7 +8,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, StackHeader } from '@/components/ui';
+import { IconButton, StackHeader, useTheme } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 
 import type { FoodTarget } from './foodTarget';
@@ -27,6 +27,7 @@ interface FoodSearchHeaderProps {
 
 export function FoodSearchHeader({ target, group }: FoodSearchHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const { formatDate, formatNumber } = useFormatter();
 
   function describeSlot(slot: MealSlot): HeaderText {
@@ -35,7 +36,7 @@ export function FoodSearchHeader({ target, group }: FoodSearchHeaderProps): Reac
     const neededG = calculateNeededMacroG(slot, macro);
     return {
       title: replacedItem
-        ? t('foodSearch.title.swap', { name: replacedItem.name })
+        ? t(`foodSearch.title.${isLargeText ? 'shortSwap' : 'swap'}`, { name: replacedItem.name })
         : t('foodSearch.title.add', { number: slot.meal.index + 1 }),
       subtitle: t(neededG > 0 ? 'foodSearch.needs' : 'foodSearch.covered', {
         grams: formatNumber(neededG),
@@ -45,7 +46,7 @@ export function FoodSearchHeader({ target, group }: FoodSearchHeaderProps): Reac
   }
 
   function describeOffPlanDate(): HeaderText {
-    const date = formatDate(target.date, 'shortWeekdayMonthDay');
+    const date = formatDate(target.date, 'monthDay');
     return {
       title: t('foodSearch.title.offPlan'),
       subtitle: t('foodSearch.offPlanDate', { date }),

@@ -16,6 +16,7 @@ import {
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import range from 'lodash/range';
 
+import type { Database } from '@/db/database';
 import { readPlanDay, writeMeals } from '@/db/plan';
 import {
   advanceTime,
@@ -42,6 +43,11 @@ async function renderWithMeal(url = SWAP_URL, meal = MEAL) {
   return renderApp({ url, services });
 }
 
+async function readMeal(database: Database) {
+  const day = await database.runTransaction((connection) => readPlanDay(connection, MONDAY));
+  return getMeal(day, MEAL.id);
+}
+
 async function searchFoods(text: string) {
   await enterText('Search foods', text);
   await advanceTime(SEARCH_DEBOUNCE_MS);
@@ -61,8 +67,7 @@ test('a chicken swap lists only protein foods and lands within 5 g of the target
 
   await pressButton(/^Tilapia/);
 
-  const day = await database.runTransaction((connection) => readPlanDay(connection, MONDAY));
-  const meal = getMeal(day, MEAL.id);
+  const meal = await readMeal(database);
   expect(meal.items[0]?.name).toBe('Tilapia');
   expect(calculateMealGap(meal).macros.protein.gapG).toBeLessThanOrEqual(5);
 });
@@ -80,6 +85,19 @@ test('adding an item opens on the group that the meal lacks most', async () => {
   await renderWithMeal(`/food-search?mealId=${MEAL.id}`, createChickenMeal({ fatG: 20 }));
 
   expect(screen.getByRole('checkbox', { name: 'Fat' })).toBeChecked();
+});
+
+test('a double tap on a result adds it once', async () => {
+  const { database } = await renderWithMeal(`/food-search?mealId=${MEAL.id}`, {
+    ...MEAL,
+    items: [],
+  });
+  await enterText('Search foods', 'banana');
+
+  fireEvent.press(screen.getByRole('button', { name: /^Banana/ }));
+  await pressButton(/^Banana/);
+
+  expect((await readMeal(database)).items).toHaveLength(1);
 });
 
 test('offline, "rice" finds staples and cached foods under the banner', async () => {

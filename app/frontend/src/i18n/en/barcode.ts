@@ -1,7 +1,7 @@
 export const barcode = {
   title: 'Scan barcode',
   aim: 'Point the camera at the barcode',
-  aimHint: 'It scans by itself. Hold steady, about a hand away.',
+  aimHint: 'Hold steady. It scans by itself.',
   found: 'Found',
   use: 'Use this food',
   unknown: "We don't have this one yet",

@@ -24,7 +24,6 @@ export const customFoods = {
   saved: '{{name}} saved to My foods',
   delete: 'Delete food',
   deleted: '{{name}} deleted',
-  invalid: 'Check the marked fields, then save again.',
   discard: {
     title: 'Discard this label?',
     message: "What you typed hasn't been saved.",
