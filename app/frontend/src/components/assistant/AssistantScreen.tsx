@@ -2,7 +2,7 @@ import type { Receipt } from '@macrocycle/core';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column, QueryContent, Screen } from '@/components/ui';
@@ -20,7 +20,6 @@ import { useQuestionSender } from './useQuestionSender';
 
 function Chat({ receipt }: { receipt: Receipt }): ReactNode {
   const insets = useSafeAreaInsets();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const messagesQuery = useChatMessages();
   const remainingCount = useRemainingMessageCount();
   const pendingQuestionId = usePendingQuestionId();
@@ -64,7 +63,7 @@ function Chat({ receipt }: { receipt: Receipt }): ReactNode {
             }
           </QueryContent>
         </Column>
-        {hasMessages && canSend && !isKeyboardVisible && <StarterChips onAsk={askQuestion} />}
+        {hasMessages && canSend && <StarterChips onAsk={askQuestion} />}
         <Composer canSend={canSend} isLimitReached={remainingCount === 0} onSend={askQuestion} />
       </Screen>
     </KeyboardAvoidingView>

@@ -1,15 +1,13 @@
 import { DAILY_MESSAGE_LIMIT, MAX_MESSAGE_LENGTH } from '@macrocycle/core';
-import { usePreventRemove } from '@react-navigation/native';
-import { useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useDiscardGuard } from '@/components/customFoods/useDiscardGuard';
 import { Banner, Column, IconButton, Row, Text, TextInput, useTheme } from '@/components/ui';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { useFormatter } from '@/i18n/useFormatter';
 import { useIsOnline } from '@/queries/network';
-import { useServices } from '@/services/services';
 
 /** The message length from which the character counter is shown. */
 const COUNTER_MIN_LENGTH = 800;
@@ -42,22 +40,17 @@ interface ComposerProps {
 export function Composer({ canSend, isLimitReached, onSend }: ComposerProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { nativeControls } = useServices();
-  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const [draft, setDraft] = useState('');
   const text = draft.trim();
   // The input has no maxLength, which would silently truncate pasted text.
   const isTooLong = text.length > MAX_MESSAGE_LENGTH;
 
-  usePreventRemove(text !== '', async ({ data }) => {
-    const isConfirmed = await nativeControls.requestConfirmation({
-      title: t('assistant.discard.title'),
-      message: t('assistant.discard.message'),
-      confirmLabel: t('assistant.discard.confirm'),
-      cancelLabel: t('assistant.discard.cancel'),
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
+  useDiscardGuard(text !== '', {
+    title: t('assistant.discard.title'),
+    message: t('assistant.discard.message'),
+    confirmLabel: t('assistant.discard.confirm'),
+    cancelLabel: t('assistant.discard.cancel'),
   });
 
   return (

@@ -33,7 +33,7 @@ export function MessageBubble({ message, canRetry, onRetry }: MessageBubbleProps
         </Text>
       </Card>
       {isFailed && (
-        <Row gap={10} aria-live="polite">
+        <Row gap={10} wrap justify="flex-end">
           <Row gap={4}>
             <Icon name="alert-circle" size={16} color="danger" />
             <Text variant="captionStrong" color="danger">

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { Chip, ListCard, ListRow } from '@/components/ui';
+import { Chip, ListCard, ListRow, useTheme } from '@/components/ui';
 import { SPACING } from '@/constants/layout';
+import { useIsOnline } from '@/queries/network';
 
 const STARTERS = [
   { textKey: 'assistant.starters.remaining', icon: 'pie-chart-outline' },
@@ -28,9 +30,13 @@ export function StarterList({ onAsk }: StarterProps): ReactNode {
   );
 }
 
-/** The same questions in one row, under an ongoing conversation. */
+/** The same questions in one row, under an ongoing conversation if it has the space. */
 export function StarterChips({ onAsk }: StarterProps): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isOnline = useIsOnline();
+  if (isLargeText || isKeyboardVisible || !isOnline) return null;
   return (
     <ScrollView
       horizontal

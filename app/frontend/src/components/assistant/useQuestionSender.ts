@@ -19,7 +19,7 @@ function createQuestion(text: string): Question {
   return { id: String(Date.now()), text };
 }
 
-/** Sends questions, and reports the outcomes that the message list does not explain. */
+/** Sends questions, and reports each outcome with a toast, the Paywall or an announcement. */
 export function useQuestionSender(receipt: Receipt): QuestionSender {
   const { t } = useTranslation();
   const sendQuestion = useSendQuestion();
@@ -32,6 +32,8 @@ export function useQuestionSender(receipt: Receipt): QuestionSender {
     } else if (error.code === 'notEntitled') {
       Keyboard.dismiss();
       router.navigate('/paywall?next=/assistant&reason=receiptRejected');
+    } else {
+      AccessibilityInfo.announceForAccessibility(t('assistant.notSent'));
     }
   }
 

@@ -14,14 +14,12 @@ const ICON_PROPS_BY_STATUS = {
   receiptRejected: { icon: 'alert-circle-outline' },
 } as const;
 
-export function CheckoutBanner({
-  status,
-}: {
-  status: CheckoutStatus | 'receiptRejected';
-}): ReactNode {
+export type BannerStatus = CheckoutStatus | 'receiptRejected';
+
+export function CheckoutBanner({ status }: { status: BannerStatus | undefined }): ReactNode {
   const { t } = useTranslation();
   const store = useStoreName();
-  if (status === 'success' || status === 'cancelled') return null;
+  if (!status || status === 'success' || status === 'cancelled') return null;
   return (
     <Banner message={t(`paywall.status.${status}`, { store })} {...ICON_PROPS_BY_STATUS[status]} />
   );

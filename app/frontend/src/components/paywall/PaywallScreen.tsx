@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import {
-  Banner,
   Button,
   Column,
   Logo,
@@ -17,7 +16,7 @@ import {
 import { useCheckout, useProducts, type BillingPeriod } from '@/queries/billing';
 import { useIsEntitled } from '@/queries/entitlement';
 
-import { CheckoutBanner } from './CheckoutBanner';
+import { CheckoutBanner, type BannerStatus } from './CheckoutBanner';
 import { PeriodPicker } from './PeriodPicker';
 import { ProBenefits } from './ProBenefits';
 import { RenewalTerms } from './RenewalTerms';
@@ -47,6 +46,12 @@ export function PaywallScreen(): ReactNode {
   const isStoreUnavailable = isError && !products;
   const renewalTerms = <RenewalTerms period={period} price={product?.displayPrice} />;
 
+  function getBannerStatus(): BannerStatus | undefined {
+    if (status) return status;
+    if (isStoreUnavailable) return 'unavailable';
+    return isReceiptRejected ? 'receiptRejected' : undefined;
+  }
+
   return (
     <Screen
       header={
@@ -66,8 +71,7 @@ export function PaywallScreen(): ReactNode {
       }
       footer={
         <>
-          {status && <CheckoutBanner status={status} />}
-          {!status && isReceiptRejected && <CheckoutBanner status="receiptRejected" />}
+          <CheckoutBanner status={getBannerStatus()} />
           {product && (
             <Button
               label={
@@ -96,9 +100,11 @@ export function PaywallScreen(): ReactNode {
         <Text role="heading" variant="title" align="center">
           {t('paywall.title')}
         </Text>
-        <Text color="textMuted" align="center">
-          {t('paywall.tagline')}
-        </Text>
+        {!isCompact && (
+          <Text color="textMuted" align="center">
+            {t('paywall.tagline')}
+          </Text>
+        )}
       </Column>
       <ProBenefits />
       {products && (
@@ -110,9 +116,6 @@ export function PaywallScreen(): ReactNode {
         />
       )}
       {!products && !isStoreUnavailable && <Skeleton rowCount={2} />}
-      {isStoreUnavailable && (
-        <Banner icon="cloud-offline-outline" message={t('paywall.pricesUnavailable', { store })} />
-      )}
       {isCompact && renewalTerms}
     </Screen>
   );

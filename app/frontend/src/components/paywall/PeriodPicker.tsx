@@ -50,7 +50,7 @@ export function PeriodPicker({
                   <Text variant="heading">{t(`paywall.periods.${period}.title`)}</Text>
                   {period === 'yearly' && savingPct > 0 && (
                     <Badge
-                      color="success"
+                      color="accentText"
                       label={t('paywall.saving', { percent: formatNumber(savingPct) })}
                     />
                   )}

@@ -38,7 +38,6 @@ export const paywall = {
   loadingPrices: 'Getting prices',
   waitingForStore: 'Waiting for {{store}}',
   stores: { apple: 'the App Store', google: 'Google Play' },
-  pricesUnavailable: "We can't reach {{store}} for prices. Check your connection and try again.",
   status: {
     success: 'Macrocycle Pro is active.',
     pending: 'Your purchase is waiting for approval. Pro unlocks as soon as it goes through.',
