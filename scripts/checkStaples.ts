@@ -3,6 +3,7 @@ import isMatch from 'lodash/isMatch';
 
 import { readNutrients } from '../app/functions/src/importer/readNutrients';
 import { resolveArchive, type UsdaDataset } from '../app/functions/src/importer/usdaArchives';
+import { runCommand } from './runCommand';
 
 const SOURCE_DATASETS: UsdaDataset[] = ['sr_legacy', 'survey', 'branded'];
 
@@ -28,7 +29,4 @@ async function checkStaples(): Promise<void> {
   if (mismatches.length > 0) process.exitCode = 1;
 }
 
-checkStaples().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runCommand(checkStaples);
