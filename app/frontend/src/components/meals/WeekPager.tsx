@@ -24,7 +24,7 @@ export function WeekPager({ selection }: { selection: DateSelection }): ReactNod
   return (
     <Row gap={0} style={styles.row}>
       <Column fill>
-        <Text aria-live="polite" variant="bodyStrong">
+        <Text aria-live="polite" variant="captionStrong" size={14}>
           {weekName ? t(`meals.week.${weekName}`) : dateRange}
         </Text>
       </Column>
@@ -46,7 +46,6 @@ export function WeekPager({ selection }: { selection: DateSelection }): ReactNod
         label={t('meals.week.showNext')}
         disabled={!showNextWeek}
         onPress={showNextWeek}
-        style={styles.nextButton}
       />
     </Row>
   );
@@ -54,6 +53,4 @@ export function WeekPager({ selection }: { selection: DateSelection }): ReactNod
 
 const styles = StyleSheet.create({
   row: { marginTop: -10, marginBottom: -12 },
-  // Aligns the arrows with the header's buttons.
-  nextButton: { marginLeft: 10 },
 });

@@ -8,10 +8,9 @@ import {
   type Nutrients,
   type QuickAddErrorCode,
 } from '@macrocycle/core';
-import { useState, type ReactNode } from 'react';
+import { Children, useState, type ReactNode } from 'react';
 import { useController, useForm, useFormState, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -47,7 +46,12 @@ interface NutrientFieldProps {
 function NutrientField({ control, nutrient }: NutrientFieldProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const { field, fieldState } = useController({ control, name: `nutrients.${nutrient}` });
+  const { field, fieldState } = useController({
+    control,
+    name: `nutrients.${nutrient}`,
+    // The error of `kcal` depends on the macros.
+    rules: { deps: 'nutrients.kcal' },
+  });
   const isKcal = nutrient === 'kcal';
   const { min, max } = isKcal ? QUICK_ADD_KCAL_RANGE : QUICK_ADD_MACRO_RANGE;
   const errorCode = fieldState.error?.message as QuickAddErrorCode | undefined;
@@ -56,8 +60,9 @@ function NutrientField({ control, nutrient }: NutrientFieldProps): ReactNode {
       label={isKcal ? t('offPlan.quickAdd.calories') : t(`nutrition.macro.${nutrient}`)}
       unit={t(isKcal ? 'units.kcal' : 'units.g')}
       inputMode={isKcal ? 'numeric' : 'decimal'}
-      size={isKcal ? 32 : undefined}
       autoFocus={isKcal}
+      // With autoFocus, the deferred selection can include the first typed digit.
+      selectTextOnFocus={!isKcal}
       value={field.value}
       onChangeText={field.onChange}
       error={
@@ -83,6 +88,19 @@ function NameField({ control }: { control: QuickAddControl }): ReactNode {
   );
 }
 
+/** Sets fields side by side, so that the sheet fits above the keyboard of a small phone. */
+function FieldRow({ children }: { children: ReactNode }): ReactNode {
+  const { isLargeText } = useTheme();
+  if (isLargeText) return <Column gap={10}>{children}</Column>;
+  return (
+    <Row gap={10} align="flex-start">
+      {Children.map(children, (field) => (
+        <Column fill>{field}</Column>
+      ))}
+    </Row>
+  );
+}
+
 interface QuickAddFormSheetProps {
   /** The quick-add to edit. Omitted for a new one. */
   entry?: FoodEntry;
@@ -92,7 +110,6 @@ interface QuickAddFormSheetProps {
 
 export function QuickAddFormSheet({ entry, onSave, onClose }: QuickAddFormSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
   const { nativeControls } = useServices();
   const { isCoolingDown, startCooldown } = useCooldown();
   // With one id per sheet, a repeated save stores one entry.
@@ -119,20 +136,20 @@ export function QuickAddFormSheet({ entry, onSave, onClose }: QuickAddFormSheetP
 
   return (
     <Sheet key={presentationCount} title={title} onClose={isDirty ? confirmDiscard : onClose}>
-      <NutrientField control={control} nutrient="kcal" />
+      <FieldRow>
+        <NutrientField control={control} nutrient="kcal" />
+        <NameField control={control} />
+      </FieldRow>
       <Column gap={6}>
-        <Row gap={10} wrap={isLargeText} align="flex-start">
+        <FieldRow>
           {FOOD_GROUPS.map((macro) => (
-            <Column key={macro} fill={!isLargeText} style={isLargeText && styles.fullWidth}>
-              <NutrientField control={control} nutrient={macro} />
-            </Column>
+            <NutrientField key={macro} control={control} nutrient={macro} />
           ))}
-        </Row>
+        </FieldRow>
         <Text variant="caption" color="textMuted">
           {t('offPlan.quickAdd.macrosHint')}
         </Text>
       </Column>
-      <NameField control={control} />
       <Button
         label={t(entry ? 'common.save' : 'offPlan.quickAdd.log')}
         disabled={isCoolingDown}
@@ -141,7 +158,3 @@ export function QuickAddFormSheet({ entry, onSave, onClose }: QuickAddFormSheetP
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  fullWidth: { width: '100%' },
-});

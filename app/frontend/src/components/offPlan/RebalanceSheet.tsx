@@ -42,7 +42,9 @@ function FigureChange({ previousValue, value, unit, size }: FigureChangeProps): 
     >
       <Figure size={size * 0.8} color="textMuted" value={figures.previous} />
       <Icon name="arrow-forward" size={size * 0.6} color="textMuted" />
-      <Figure size={size} value={figures.value} unit={unit} />
+      <Column align="flex-end" style={styles.newValue}>
+        <Figure size={size} value={figures.value} unit={unit} />
+      </Column>
     </Row>
   );
 }
@@ -126,5 +128,7 @@ export function RebalanceSheet({ offer, onApply, onClose }: RebalanceSheetProps)
 const styles = StyleSheet.create({
   result: { gap: 8 },
   change: { maxWidth: '100%', rowGap: 0 },
+  // Three digits and a unit, so that the arrows of consecutive rows align.
+  newValue: { minWidth: 42 },
   itemRow: { rowGap: 0 },
 });

@@ -75,15 +75,15 @@ export function NextMealCard({ nextMeal, meals }: NextMealCardProps): ReactNode 
         onPress={() => router.navigate(`/meal/${meal.id}`)}
         style={styles.details}
       >
-        <Row gap={4}>
-          <Row fill wrap justify="space-between">
-            <Column style={styles.heading}>
-              <Overline>
-                {t('summary.nextMeal.title', { number: meal.index + 1, mealCount: meals.length })}
-              </Overline>
-              <TimeFigure time={meal.time} size={32} />
-              <TrainingLabel meal={meal} />
-            </Column>
+        <Column gap={2}>
+          <Row justify="space-between">
+            <Overline>
+              {t('summary.nextMeal.title', { number: meal.index + 1, mealCount: meals.length })}
+            </Overline>
+            <Icon name="chevron-forward" size={18} color="textMuted" />
+          </Row>
+          <Row wrap justify="space-between" gap={4}>
+            <TimeFigure time={meal.time} size={32} />
             <Badge
               color="accentText"
               icon={status === 'overdue' ? 'alert-circle-outline' : 'time-outline'}
@@ -92,8 +92,8 @@ export function NextMealCard({ nextMeal, meals }: NextMealCardProps): ReactNode 
               })}
             />
           </Row>
-          <Icon name="chevron-forward" color="textMuted" />
-        </Row>
+          <TrainingLabel meal={meal} />
+        </Column>
         {meal.items.map((item) => (
           <ItemRow key={item.id} item={item} />
         ))}
@@ -123,6 +123,5 @@ export function NextMealCard({ nextMeal, meals }: NextMealCardProps): ReactNode 
 
 const styles = StyleSheet.create({
   details: { gap: 8 },
-  heading: { flexShrink: 1 },
   link: { marginVertical: -10 },
 });

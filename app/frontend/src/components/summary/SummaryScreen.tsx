@@ -10,7 +10,7 @@ import { SafetyLimitBanner } from '@/components/nutrition';
 import { LogFoodButton } from '@/components/offPlan/LogFoodButton';
 import { RebalancePrompt } from '@/components/offPlan/RebalancePrompt';
 import { ReminderOfferCard } from '@/components/reminders/ReminderOfferCard';
-import { QueryContent, Screen, TabHeader } from '@/components/ui';
+import { QueryContent, Screen, TabHeader, useTheme } from '@/components/ui';
 import { WeighInCard } from '@/components/weight/WeighInCard';
 import { useFormatter } from '@/i18n/useFormatter';
 import { useActivePlan } from '@/queries/activePlan';
@@ -41,6 +41,7 @@ function DayCards({ day }: { day: PlanDay }): ReactNode {
 export function SummaryScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
+  const { isLargeText } = useTheme();
   const { today } = useActivePlan();
   const dayQuery = usePlanDay(today);
   return (
@@ -48,7 +49,7 @@ export function SummaryScreen(): ReactNode {
       header={
         <TabHeader
           title={t('tabs.summary')}
-          overline={formatDate(today, 'weekdayMonthDay')}
+          overline={formatDate(today, isLargeText ? 'shortWeekdayMonthDay' : 'weekdayMonthDay')}
           actions={
             <>
               <LogFoodButton date={today} />

@@ -9,9 +9,9 @@ export const offPlan = {
   rebalance: {
     title: 'Rebalance the rest of today',
     reason: {
-      over: "You're on course for {{kcal}} kcal over.",
-      short: "You're on course for {{kcal}} kcal under.",
-      onTarget: 'Your calories fit, but your macros are off.',
+      over: 'On course for {{kcal}} kcal over',
+      short: 'On course for {{kcal}} kcal under',
+      onTarget: 'Calories fit, but macros are off',
     },
     dayTotal: 'Today would end at',
     change: 'From {{previous}} to {{value}} {{unit}}',
@@ -35,7 +35,7 @@ export const offPlan = {
   quickAdd: {
     title: 'Quick add',
     calories: 'Calories',
-    macrosHint: 'Calories are enough. Add the macros if you know them.',
+    macrosHint: 'Macros are optional. Calories are enough.',
     name: 'Name (optional)',
     namePlaceholder: 'Lunch out',
     log: 'Log',

@@ -26,7 +26,7 @@ export const shopping = {
   empty: {
     current: {
       title: 'Nothing left to buy this week',
-      description: 'Every meal through Sunday is taken care of.',
+      description: "This week's meals are all done.",
       action: 'Shop for next week',
     },
     next: {
