@@ -5,8 +5,11 @@ test('Summary before a meal', async ({ openApp, captureScreen }) => {
   await captureScreen('summary');
 });
 
-test('Summary with an overdue meal', async ({ openApp, captureScreen }) => {
-  await openApp({ time: '2027-03-08T10:40:00+01:00' });
+test('Summary with an overdue meal after training', async ({ openApp, captureScreen }) => {
+  await openApp({
+    scenario: { ...FIRST_DAY, profile: { trainingWeekdays: [0], trainingTime: '08:30' } },
+    time: '2027-03-08T10:40:00+01:00',
+  });
   await captureScreen('summary-overdue');
 });
 

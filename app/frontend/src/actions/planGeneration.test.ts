@@ -5,13 +5,22 @@ import { readPlanDays } from '@/db/plan';
 import { createTestDatabase, DEFAULT_NOW, MONDAY } from '@/testing/testDatabase';
 
 import { getActivePlan, runAction } from './action';
-import { ensureCurrentWeek, generateWeek } from './planGeneration';
+import { ensureCurrentWeek, ensureNextWeek } from './planGeneration';
 import { logWeight } from './weightEntries';
 
 const NEXT_MONDAY = addDays(MONDAY, 7);
 
 function readDays(database: Database, startDate = MONDAY) {
   return database.runTransaction((connection) => readPlanDays(connection, startDate, '2099-12-31'));
+}
+
+async function readNextWeekFoodIds(database: Database) {
+  const days = await readDays(database, NEXT_MONDAY);
+  return days.flatMap((day) => day.meals).map((meal) => meal.items.map((item) => item.foodId));
+}
+
+function planNextWeek(database: Database) {
+  return runAction(database, ensureNextWeek, undefined, DEFAULT_NOW);
 }
 
 function launchOn(database: Database, date: string) {
@@ -53,7 +62,7 @@ test('a week is generated once', async () => {
 
 test('a week generated in advance is regenerated on its Monday', async () => {
   const database = await createTestDatabase();
-  await runAction(database, generateWeek, NEXT_MONDAY, DEFAULT_NOW);
+  await planNextWeek(database);
   await logWeightOn(database, MONDAY, 80);
 
   await launchOn(database, NEXT_MONDAY);
@@ -67,4 +76,27 @@ test('after an absence only the current week is generated', async () => {
   await launchOn(database, addDays(MONDAY, 30));
 
   expect(await readDays(database)).toHaveLength(14);
+});
+
+test("Monday's regeneration keeps the foods of a week generated in advance", async () => {
+  const database = await createTestDatabase();
+  await planNextWeek(database);
+  const expectedFoodIds = await readNextWeekFoodIds(database);
+  await logWeightOn(database, MONDAY, 80);
+
+  await launchOn(database, NEXT_MONDAY);
+
+  expect(expectedFoodIds).toHaveLength(35);
+  expect(await readNextWeekFoodIds(database)).toEqual(expectedFoodIds);
+});
+
+test('next week is generated in advance only once', async () => {
+  const database = await createTestDatabase();
+  await planNextWeek(database);
+  const expectedDays = await readDays(database);
+  await logWeightOn(database, MONDAY, 80);
+
+  await planNextWeek(database);
+
+  expect(await readDays(database)).toEqual(expectedDays);
 });

@@ -1,5 +1,5 @@
 import { listDates, toInstant } from '@macrocycle/core';
-import { screen } from '@testing-library/react-native';
+import { screen } from 'expo-router/testing-library';
 
 import {
   advanceTime,
@@ -108,4 +108,16 @@ test('advances the day at midnight while the app is open', async () => {
   await advanceTime(90_000);
 
   expect(screen.getByText('Low carb day')).toBeOnTheScreen();
+});
+
+test.each([
+  [/Your plan$/, '/plan'],
+  [/^Next · Meal 3/, `/meal/${MONDAY}-2`],
+  [/^2 earlier meals not logged/, `/meal/${MONDAY}-0`],
+])('the button %s opens %s', async (name, expectedPathname) => {
+  await renderApp();
+
+  await pressButton(name);
+
+  expect(screen).toHavePathname(expectedPathname);
 });
