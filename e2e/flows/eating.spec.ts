@@ -50,3 +50,25 @@ test('a swipe to the left on the date strip shows next week', async ({ page, ope
 
   await expect(page.getByRole('tab', { name: 'Monday, March 15', selected: true })).toBeVisible();
 });
+
+test('quick add takes typing at once and reopens if the text is not discarded', async ({
+  page,
+  openApp,
+}) => {
+  await openApp();
+  const caloriesField = page.getByLabel('Calories');
+  await page.getByRole('button', { name: 'Log food' }).tap();
+  await page.getByRole('button', { name: 'Quick add' }).tap();
+  await expect(caloriesField).toBeFocused();
+  await page.keyboard.type('400');
+
+  const confirmation = page.waitForEvent('dialog');
+  await page
+    .getByRole('button', { name: 'Close' })
+    .last()
+    .click({ position: { x: 200, y: 100 } });
+  await (await confirmation).dismiss();
+
+  await expect(caloriesField).toBeInViewport();
+  await expect(caloriesField).toHaveValue('400');
+});

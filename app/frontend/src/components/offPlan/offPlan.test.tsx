@@ -1,31 +1,37 @@
+import { createFoodEntry, upsertOffPlanEntry } from '@macrocycle/core';
+import { logQuickAdd } from '@macrocycle/core/src/testing/logQuickAdd';
+import { getStaple } from '@macrocycle/core/src/testing/mealFixtures';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { runAction } from '@/actions/action';
+import { editDay, type DayEdit } from '@/actions/planEdits';
 import {
   advanceTime,
+  createTestDatabase,
+  createTestServices,
   enterText,
-  FIRST_DAY,
+  MONDAY,
   pressButton,
-  pressElement,
   renderApp,
   selectMenuItem,
 } from '@/testing';
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-
 const REBALANCE_TITLE = 'Rebalance the rest of today';
 
-function renderAfterTwoMeals(url = '/meals') {
-  return renderApp({ url, scenario: { ...FIRST_DAY, adherenceShare: 1 } });
+async function renderEditedDay(edit: DayEdit['edit'], url = '/meals') {
+  const database = await createTestDatabase();
+  await runAction(database, editDay, { date: MONDAY, edit });
+  return renderApp({ url, services: createTestServices(database) });
 }
 
-async function typeQuickAdd(kcalText: string) {
+function renderWithQuickAdd(kcal: number, url?: string) {
+  return renderEditedDay((day) => logQuickAdd(day, { kcal }), url);
+}
+
+async function submitQuickAdd(kcalText: string) {
   await pressButton('Log food');
   await pressButton('Quick add');
   await enterText('Calories', kcalText);
-}
-
-async function logQuickAdd(kcalText: string) {
-  await typeQuickAdd(kcalText);
   await pressButton('Log');
 }
 
@@ -42,26 +48,36 @@ describe('a quick-add', () => {
   test('with grouped digits reduces the calories left on Summary', async () => {
     await renderApp();
 
-    await logQuickAdd('1.500');
+    await submitQuickAdd('1.500');
 
     expect(screen.getByText('996')).toBeOnTheScreen();
   });
 
   test('is removed by Undo', async () => {
-    await renderAfterTwoMeals();
-    await logQuickAdd('400');
+    await renderApp();
+    await submitQuickAdd('400');
 
     await pressButton('Undo');
 
-    expect(screen.queryByText('Off plan')).toBeNull();
+    expect(screen.getByText('2,496')).toBeOnTheScreen();
+  });
+
+  test('can be edited from Meals', async () => {
+    await renderWithQuickAdd(400);
+
+    await pressButton('400 kcal');
+    await enterText('Calories', '250');
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: /^Snack/ })).toHaveTextContent(/250 kcal/);
   });
 
   test('with more macro energy than calories is rejected until a macro is corrected', async () => {
-    await renderAfterTwoMeals();
-    await typeQuickAdd('50');
-    await enterText('Protein', '80,5');
+    await renderWithQuickAdd(50);
+    await pressButton('50 kcal');
 
-    await pressButton('Log');
+    await enterText('Protein', '80,5');
+    await pressButton('Save');
     expect(screen.getByText(/add up to more calories/)).toBeOnTheScreen();
 
     await enterText('Protein', '8,5');
@@ -69,33 +85,22 @@ describe('a quick-add', () => {
   });
 
   test('keeps the typed text when the user declines to discard it', async () => {
-    const { nativeControls } = await renderAfterTwoMeals();
+    const { nativeControls } = await renderWithQuickAdd(400);
     nativeControls.requestConfirmation.mockResolvedValue(false);
-    await typeQuickAdd('400');
+    await pressButton('400 kcal');
+    await enterText('Calories', '250');
 
     fireEvent(screen.getByLabelText('Calories'), 'accessibilityEscape');
     await advanceTime();
 
     expect(nativeControls.requestConfirmation).toHaveBeenCalledTimes(1);
-    expect(screen.getByLabelText('Calories')).toHaveDisplayValue('400');
-  });
-
-  test('can be edited from Meals', async () => {
-    await renderAfterTwoMeals();
-    await logQuickAdd('400');
-
-    await pressButton('400 kcal');
-    await enterText('Calories', '250');
-    await pressButton('Save');
-
-    expect(screen.getByRole('button', { name: /^Quick add/ })).toHaveTextContent(/250 kcal/);
+    expect(screen.getByLabelText('Calories')).toHaveDisplayValue('250');
   });
 
   test('is restored by Undo after its removal', async () => {
-    await renderAfterTwoMeals();
-    await logQuickAdd('400');
+    await renderWithQuickAdd(400);
 
-    await pressButton('Remove Quick add');
+    await pressButton('Remove Snack');
     expect(screen.queryByText('400 kcal')).toBeNull();
 
     await pressButton('Undo');
@@ -104,11 +109,8 @@ describe('a quick-add', () => {
 });
 
 test('the grams of an off-plan food can be edited from Meals', async () => {
-  await renderAfterTwoMeals();
-  await pressButton('Log food');
-  await enterText('Search foods', 'banana');
-  await pressElement(screen.getAllByRole('button', { name: /^Banana/ })[0]);
-  await pressButton('Log');
+  const entry = createFoodEntry({ id: 'entry-1', food: getStaple('banana'), grams: 120 });
+  await renderEditedDay((day) => upsertOffPlanEntry(day, entry));
 
   await pressButton(/^Banana/);
   await enterText('Grams', '77');
@@ -119,8 +121,7 @@ test('the grams of an off-plan food can be edited from Meals', async () => {
 
 describe('a rebalance', () => {
   test('is no longer offered on Summary once accepted', async () => {
-    await renderAfterTwoMeals('/');
-    await logQuickAdd('400');
+    await renderWithQuickAdd(400, '/');
 
     await acceptRebalance();
 
@@ -128,8 +129,7 @@ describe('a rebalance', () => {
   });
 
   test('previews the excess that it cannot offset', async () => {
-    await renderAfterTwoMeals();
-    await logQuickAdd('2000');
+    await renderWithQuickAdd(2000);
 
     await pressButton(REBALANCE_TITLE);
 
@@ -137,8 +137,7 @@ describe('a rebalance', () => {
   });
 
   test('is reverted by Undo', async () => {
-    await renderAfterTwoMeals();
-    await logQuickAdd('400');
+    await renderWithQuickAdd(400);
     const plannedGrams = getItemGrams();
 
     await acceptRebalance();
@@ -149,7 +148,7 @@ describe('a rebalance', () => {
   });
 
   test('is offered for a skipped meal', async () => {
-    await renderAfterTwoMeals();
+    await renderApp({ url: '/meals' });
 
     await pressButton('Open Meal 3');
     await selectMenuItem('Meal options', 'Skip this meal');
