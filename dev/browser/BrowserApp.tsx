@@ -1,4 +1,6 @@
 import './preview.css';
+// Precedes expo-router, which reads the URL when it is imported and later writes it back.
+import { launchOptions } from './launchParameter';
 
 import { PRODUCT_IDS } from '@macrocycle/core';
 import { use, type ReactNode } from 'react';
@@ -16,25 +18,21 @@ import { services } from './services';
 // BottomSheetTextInput calls currentlyFocusedInput, which react-native-web lacks.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
-/** Applies the `launch` query parameter and removes it, so that a reload keeps the data. */
-async function applyLaunchOptions(): Promise<void> {
-  const url = new URL(location.href);
-  const json = url.searchParams.get('launch');
-  if (json === null) return;
+async function applyLaunchOptions(options: LaunchOptions | null): Promise<void> {
+  if (!options) return;
 
-  const options: LaunchOptions = JSON.parse(json);
-  url.searchParams.delete('launch');
-  history.replaceState(null, '', url);
   await runAction(services.database, loadScenario, options.scenario);
-  const { textScale } = options;
-  await services.database.runTransaction((connection) => updateSettings(connection, { textScale }));
+  await services.database.runTransaction(async (connection) => {
+    await updateSettings(connection, { textScale: options.textScale });
+    if (options.sqlScript) await connection.executeScript(options.sqlScript);
+  });
   if (options.isPro) await services.billing.simulatePurchase(PRODUCT_IDS.yearly);
   services.billing.outcome = options.billingOutcome ?? 'success';
   services.camera.permissionAnswer = options.permissionAnswer ?? 'granted';
   services.notifications.permissionAnswer = options.permissionAnswer ?? 'granted';
 }
 
-const launchPromise = applyLaunchOptions();
+const launchPromise = applyLaunchOptions(launchOptions);
 const demoCommands = createDemoCommands(services.database, services.billing, () =>
   location.assign('/'),
 );

@@ -12,4 +12,6 @@ export interface LaunchOptions {
   billingOutcome?: FakeBilling['outcome'];
   /** The answer to the camera and notification prompts. */
   permissionAnswer?: 'granted' | 'denied';
+  /** Runs after `scenario` is loaded, to damage the database for the recovery screen. */
+  sqlScript?: string;
 }
