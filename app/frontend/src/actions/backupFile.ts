@@ -16,7 +16,10 @@ export const BYTES_PER_MEGABYTE = 1_000_000;
 /** The fields that every version has. */
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().positive() });
 
-const backupSchema = headerSchema.extend({ exportedAt: z.iso.datetime(), data: userDataSchema });
+const backupSchema = headerSchema.extend({
+  exportedAt: z.iso.datetime({ offset: true }),
+  data: userDataSchema,
+});
 export type Backup = z.infer<typeof backupSchema>;
 
 export type BackupErrorCode =

@@ -46,7 +46,7 @@ export const userDataSchema = z.object({
     z.object({
       foodId: z.string().min(1),
       isFavorite: z.boolean(),
-      lastUsedAt: z.iso.datetime().nullable(),
+      lastUsedAt: z.iso.datetime({ offset: true }).nullable(),
     }),
   ),
   shoppingTicks: z.array(z.object({ weekStartDate: localDateSchema, itemKey: z.string().min(1) })),
