@@ -37,7 +37,7 @@ const demoCommands = createDemoCommands(services.database, services.billing, () 
   location.assign('/'),
 );
 
-export default function BrowserApp(): ReactNode {
+export function BrowserApp(): ReactNode {
   use(launchPromise);
   return (
     <>

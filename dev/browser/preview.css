@@ -40,3 +40,13 @@
 div:has(+ input[role='switch']) {
   background-color: #fff !important;
 }
+
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
+/* Focusing an input in an opening sheet would scroll a container with hidden overflow. */
+.phone div[style*='overflow: hidden'] {
+  overflow: clip !important;
+}

@@ -13,7 +13,7 @@ const SCENARIOS = [
   { name: 'Ten weeks into prep', scenario: TEN_WEEKS_INTO_PREP },
 ];
 
-const STORE_OUTCOMES = ['success', 'refused', 'pending', 'unavailable'] as const;
+const STORE_OUTCOMES = ['success', 'refused', 'pending', 'slow', 'unavailable'] as const;
 
 export interface DemoCommand {
   name: string;

@@ -20,6 +20,6 @@ void registerDevMenuItems(
   createDemoCommands(services.database, billing, () => void reloadAppAsync()),
 );
 
-export default function PhoneApp(): ReactNode {
+export function PhoneApp(): ReactNode {
   return <App services={services} />;
 }

@@ -34,7 +34,8 @@ test('Food preferences with excluded foods', async ({ page, openApp, captureScre
 test('Food preferences without a workable protein', async ({ page, openApp, captureScreen }) => {
   await openApp({ path: '/settings' });
   await page.getByRole('button', { name: 'Food preferences' }).click();
-  for (const name of ['Vegan', 'Soy', 'Gluten', 'Peanut']) {
+  await page.getByRole('radio', { name: 'Vegan' }).click();
+  for (const name of ['Soy', 'Gluten', 'Peanut']) {
     await page.getByRole('checkbox', { name }).click();
   }
   await captureScreen('food-preferences-unworkable');

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { PRODUCT_IDS } from '@macrocycle/core';
 import { screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { useLayoutEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { AppProviders } from '@/components/root/AppProviders';
@@ -31,11 +32,11 @@ export async function renderApp(options: RenderOptions = {}): Promise<TestServic
   renderRouter(path.resolve(__dirname, '../app'), {
     initialUrl: url,
     wrapper: function Providers({ children }) {
+      // renderRouter installs new fake timers at the real time, just before the first render.
+      useLayoutEffect(() => jest.setSystemTime(now), []);
       return <AppProviders services={services}>{children}</AppProviders>;
     },
   });
-  // renderRouter installs new fake timers at the real time.
-  jest.setSystemTime(now);
   await advanceTime();
   return services;
 }

@@ -3,8 +3,16 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useDiscardGuard } from '@/components/customFoods/useDiscardGuard';
-import { Banner, Column, IconButton, Row, Text, TextInput, useTheme } from '@/components/ui';
+import {
+  Banner,
+  Column,
+  IconButton,
+  Row,
+  Text,
+  TextInput,
+  useDiscardGuard,
+  useTheme,
+} from '@/components/ui';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { useFormatter } from '@/i18n/useFormatter';
 import { useIsOnline } from '@/queries/network';

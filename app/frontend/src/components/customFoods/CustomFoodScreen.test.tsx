@@ -1,5 +1,3 @@
-import '@/testing/flashListLayout';
-
 import { sumEatenNutrients } from '@macrocycle/core';
 import { createCatalogFood } from '@macrocycle/core/src/testing/createCatalogFood';
 import { act, screen } from '@testing-library/react-native';
@@ -7,8 +5,6 @@ import { Linking } from 'react-native';
 
 import { readPlanDay } from '@/db/plan';
 import { enterText, MONDAY, pressButton, pressControl, renderApp, resumeApp } from '@/testing';
-
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 const WHEY_LABEL = {
   Name: 'Gym whey',

@@ -10,7 +10,17 @@ import { StyleSheet } from 'react-native';
 import { FoodTargetLoader, type FoodTargetProps } from '@/components/foodSearch/FoodTargetLoader';
 import { dismissWithFoodSearch, type CustomFoodParams } from '@/components/foodSearch/navigation';
 import { useFoodPicker } from '@/components/foodSearch/useFoodPicker';
-import { Banner, Button, IconButton, Row, Screen, showToast, StackHeader } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  IconButton,
+  Row,
+  Screen,
+  showToast,
+  showUndoToast,
+  StackHeader,
+  useDiscardGuard,
+} from '@/components/ui';
 import { SPACING } from '@/constants/layout';
 import { useFormatter } from '@/i18n/useFormatter';
 import {
@@ -22,7 +32,6 @@ import {
 import { LabelFields } from './LabelFields';
 import { EMPTY_LABEL_FORM, labelFormSchema, toLabelFormValues } from './labelForm';
 import { LabelPreview } from './LabelPreview';
-import { useDiscardGuard } from './useDiscardGuard';
 
 interface DeleteButtonProps {
   food: SavedFood;
@@ -37,10 +46,9 @@ function DeleteButton({ food, onDeleted }: DeleteButtonProps): ReactNode {
   function deleteFood(): void {
     deletion.mutate(food, (deletedFood) => {
       onDeleted();
-      showToast({
-        message: t('customFoods.deleted', { name: food.name }),
-        action: { label: t('common.undo'), onPress: () => restoration.mutate(deletedFood) },
-      });
+      showUndoToast(t('customFoods.deleted', { name: food.name }), () =>
+        restoration.mutate(deletedFood),
+      );
     });
   }
 

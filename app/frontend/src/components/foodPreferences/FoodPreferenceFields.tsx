@@ -42,6 +42,7 @@ export function FoodPreferenceFields({ value, onChange }: FoodPreferencesProps):
             <Chip
               key={diet}
               label={t(`foodPreferences.diet.${diet}`)}
+              isExclusive
               isSelected={diet === value.diet}
               onPress={() => onChange({ ...value, diet })}
             />

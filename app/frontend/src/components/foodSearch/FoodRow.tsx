@@ -12,10 +12,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { usePortionFormatter } from '@/components/gramsSheet/usePortionFormatter';
 import { FoodAmount, FoodIcon, MacroLine } from '@/components/nutrition';
 import { Column, Icon, Row, Text, useTheme } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
+import { usePortionFormatter } from '@/i18n/usePortionFormatter';
 import { useActivePlan } from '@/queries/activePlan';
 
 /** The name, with a star after its last word if `food` is a staple. */

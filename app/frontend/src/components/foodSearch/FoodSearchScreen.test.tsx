@@ -1,5 +1,3 @@
-import '@/testing/flashListLayout';
-
 import {
   calculateMealGap,
   FOOD_SEARCH_PAGE_SIZE,

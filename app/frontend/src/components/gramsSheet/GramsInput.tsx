@@ -1,10 +1,11 @@
-import { convertGramsToOunces, GRAMS_RANGE, stepGrams } from '@macrocycle/core';
+import { GRAMS_RANGE, stepGrams } from '@macrocycle/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, IconButton, Row, Text, TextInput } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
+import { usePortionFormatter } from '@/i18n/usePortionFormatter';
 import { useActivePlan } from '@/queries/activePlan';
 
 import type { GramsForm } from './useGramsForm';
@@ -17,7 +18,8 @@ function GramsCaption({ form }: { form: GramsForm }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const { profile } = useActivePlan();
-  const { grams, basisUnit } = form.draftEntry;
+  const { basisUnit } = form.draftEntry;
+  const ounces = usePortionFormatter().formatOunces(form.draftEntry, profile.units);
   if (form.isInvalid) {
     return (
       <Text role="alert" variant="caption" color="danger" align="center">
@@ -29,13 +31,10 @@ function GramsCaption({ form }: { form: GramsForm }): ReactNode {
       </Text>
     );
   }
-  if (profile.units === 'imperial' && basisUnit === 'g') {
+  if (ounces !== null) {
     return (
       <Text variant="bodyStrong" align="center">
-        {t('units.quantity', {
-          value: formatNumber(convertGramsToOunces(grams), 1),
-          unit: t('units.oz'),
-        })}
+        {ounces}
       </Text>
     );
   }

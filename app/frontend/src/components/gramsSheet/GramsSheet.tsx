@@ -7,9 +7,8 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Sheet, useCooldown } from '@/components/ui';
+import { Button, ButtonRow, Sheet, useCooldown } from '@/components/ui';
 
-import { ButtonRow } from './ButtonRow';
 import { GramsInput } from './GramsInput';
 import { GramsSheetHeader } from './GramsSheetHeader';
 import { GramsSlider } from './GramsSlider';

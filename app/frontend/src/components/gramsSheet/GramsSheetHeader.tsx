@@ -9,11 +9,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PortionCaption } from '@/components/nutrition';
+import { EntryIcon, PortionCaption } from '@/components/nutrition';
 import { Column, Row, SegmentedControl, Text, useTheme } from '@/components/ui';
-
-import { EntryIcon } from './EntryIcon';
-import { usePortionFormatter } from './usePortionFormatter';
+import { usePortionFormatter } from '@/i18n/usePortionFormatter';
 
 /** The brand and servings of a catalog or custom food, such as "Acme · 2 servings of 1 scoop". */
 function ServingCaption({ entry }: { entry: FoodEntry }): ReactNode {

@@ -13,8 +13,7 @@ import { Column, Figure, Row, Text, useTheme } from '@/components/ui';
 import type { ColorName } from '@/constants/colors';
 import { RADIUS } from '@/constants/layout';
 import { useFormatter } from '@/i18n/useFormatter';
-
-import { usePortionFormatter } from './usePortionFormatter';
+import { usePortionFormatter } from '@/i18n/usePortionFormatter';
 
 interface NutrientTileProps {
   label: string;

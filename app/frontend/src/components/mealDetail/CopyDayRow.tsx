@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { usePortionFormatter } from '@/components/gramsSheet/usePortionFormatter';
 import { DayTypeBars } from '@/components/nutrition';
 import { CheckCircle, Column, Row, Text, Touchable } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
+import { usePortionFormatter } from '@/i18n/usePortionFormatter';
 
 import { GapBadge } from './GapBadge';
 

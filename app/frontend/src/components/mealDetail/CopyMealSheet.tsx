@@ -11,11 +11,11 @@ import xor from 'lodash/xor';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ButtonRow } from '@/components/gramsSheet/ButtonRow';
-import { useUndoToast } from '@/components/swap/useUndoToast';
+import { useMealUndoToast } from '@/components/swap/useMealUndoToast';
 import {
   Banner,
   Button,
+  ButtonRow,
   ListCard,
   QueryContent,
   SegmentedControl,
@@ -40,7 +40,7 @@ function DestinationForm({
 }: CopyMealSheetProps & { days: PlanDay[] }): ReactNode {
   const { t } = useTranslation();
   const { mutate: copyMeal, isPending } = useCopyMeal();
-  const showUndoToast = useUndoToast();
+  const showMealUndoToast = useMealUndoToast();
   const [dates, setDates] = useState<LocalDate[]>([]);
   const destinations = days.flatMap((day) =>
     copyMealToDays(meal, [day]).map((copiedMeal) => ({ day, copiedMeal })),
@@ -50,7 +50,7 @@ function DestinationForm({
   function submitCopy(): void {
     copyMeal({ source: meal, dates }, ({ previous }) => {
       onClose();
-      showUndoToast(t('mealDetail.copy.done', { count: previous.length }), previous);
+      showMealUndoToast(t('mealDetail.copy.done', { count: previous.length }), previous);
     });
   }
 

@@ -4,11 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EntryIcon } from '@/components/gramsSheet/EntryIcon';
-import { usePortionFormatter } from '@/components/gramsSheet/usePortionFormatter';
-import { FoodAmount, MacroLine, PortionCaption } from '@/components/nutrition';
+import { EntryIcon, FoodAmount, MacroLine, PortionCaption } from '@/components/nutrition';
 import { Column, MenuButton, Row, Text, Touchable, useTheme } from '@/components/ui';
 import { RADIUS } from '@/constants/layout';
+import { usePortionFormatter } from '@/i18n/usePortionFormatter';
 import type { MenuAction } from '@/services/nativeControls';
 
 function ItemStatus({ item }: { item: MealItem }): ReactNode {

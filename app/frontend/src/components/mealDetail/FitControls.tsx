@@ -9,9 +9,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { usePortionFormatter } from '@/components/gramsSheet/usePortionFormatter';
-import { useUndoToast } from '@/components/swap/useUndoToast';
+import { useMealUndoToast } from '@/components/swap/useMealUndoToast';
 import { Banner, Button, Column, showToast, Text } from '@/components/ui';
+import { usePortionFormatter } from '@/i18n/usePortionFormatter';
 import { useEditMeal } from '@/queries/plan';
 
 function useFormatChange(): (change: ItemChange) => string {
@@ -34,7 +34,7 @@ export function FitButton({ meal, variant }: FitButtonProps): ReactNode {
   const { t } = useTranslation();
   const { mutate: editMeal, isPending } = useEditMeal();
   const formatChange = useFormatChange();
-  const showUndoToast = useUndoToast();
+  const showMealUndoToast = useMealUndoToast();
 
   function fitMeal(): void {
     editMeal(
@@ -45,7 +45,7 @@ export function FitButton({ meal, variant }: FitButtonProps): ReactNode {
         const outcome = t(
           calculateMealGap(current).isOnTarget ? 'mealDetail.fit.done' : 'mealDetail.fit.closest',
         );
-        showUndoToast([outcome, ...changes.map(formatChange)].join('\n'), [previous]);
+        showMealUndoToast([outcome, ...changes.map(formatChange)].join('\n'), [previous]);
       },
     );
   }

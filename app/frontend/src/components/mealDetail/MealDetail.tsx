@@ -3,9 +3,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ButtonRow } from '@/components/gramsSheet/ButtonRow';
 import { WeekSwapCard } from '@/components/swap/WeekSwapCard';
-import { Banner, Button, EmptyState, Screen } from '@/components/ui';
+import { Banner, Button, ButtonRow, EmptyState, Screen } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 import { useActivePlan } from '@/queries/activePlan';
 

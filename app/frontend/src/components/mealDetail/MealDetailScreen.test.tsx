@@ -1,5 +1,3 @@
-import '@/testing/flashListLayout';
-
 import { addDays, type Meal } from '@macrocycle/core';
 import { CHICKEN_ID, createStapleMeal, RICE_ID } from '@macrocycle/core/src/testing/mealFixtures';
 import { fireEvent, screen } from '@testing-library/react-native';

@@ -10,8 +10,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GramsSheet } from '@/components/gramsSheet/GramsSheet';
-import { useUndoToast } from '@/components/swap/useUndoToast';
-import { hideToast, ListCard, Section, showToast } from '@/components/ui';
+import { useMealUndoToast } from '@/components/swap/useMealUndoToast';
+import { hideToast, ListCard, Section, showToast, showUndoToast } from '@/components/ui';
 import { useActivePlan } from '@/queries/activePlan';
 import { useExcludeFood, useRestorePlanSnapshot } from '@/queries/foodExclusion';
 import { useSaveItemPortion } from '@/queries/mealEdits';
@@ -26,7 +26,7 @@ function EditableItem({ meal, item }: { meal: Meal; item: MealItem }): ReactNode
   const { mutate: saveItemPortion } = useSaveItemPortion();
   const { mutate: excludeFood } = useExcludeFood();
   const { mutate: restorePlanSnapshot } = useRestorePlanSnapshot();
-  const showUndoToast = useUndoToast();
+  const showMealUndoToast = useMealUndoToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { name } = item;
 
@@ -51,16 +51,13 @@ function EditableItem({ meal, item }: { meal: Meal; item: MealItem }): ReactNode
 
   function handleRemove(): void {
     editMeal({ meal, edit: (storedMeal) => removeItem(storedMeal, item.id) }, ({ previous }) =>
-      showUndoToast(t('mealDetail.item.removed', { name }), [previous]),
+      showMealUndoToast(t('mealDetail.item.removed', { name }), [previous]),
     );
   }
 
   function handleExclude(): void {
     excludeFood(item.foodId, (snapshot) =>
-      showToast({
-        message: t('mealDetail.item.excluded', { name }),
-        action: { label: t('common.undo'), onPress: () => restorePlanSnapshot(snapshot) },
-      }),
+      showUndoToast(t('mealDetail.item.excluded', { name }), () => restorePlanSnapshot(snapshot)),
     );
   }
 

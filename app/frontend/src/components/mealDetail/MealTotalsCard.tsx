@@ -2,11 +2,11 @@ import { calculateMealGap, FOOD_GROUPS, type Meal } from '@macrocycle/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePortionFormatter } from '@/components/gramsSheet/usePortionFormatter';
 import { TrainingLabel } from '@/components/meals/TrainingLabel';
 import { MacroBar } from '@/components/nutrition';
 import { Card, Column, Figure, Row } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
+import { usePortionFormatter } from '@/i18n/usePortionFormatter';
 
 import { GapBadge } from './GapBadge';
 

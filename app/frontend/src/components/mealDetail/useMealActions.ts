@@ -8,7 +8,7 @@ import {
 } from '@macrocycle/core';
 import { useTranslation } from 'react-i18next';
 
-import { useUndoToast } from '@/components/swap/useUndoToast';
+import { useMealUndoToast } from '@/components/swap/useMealUndoToast';
 import { showToast } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 import { useActivePlan } from '@/queries/activePlan';
@@ -32,11 +32,11 @@ export function useMealActions(day: PlanDay, meal: Meal): MealActions {
   const { preferredFoodIds } = useSettings();
   const { mutate: editMeal } = useEditMeal();
   const { mutate: changeMealTime } = useChangeMealTime();
-  const showUndoToast = useUndoToast();
+  const showMealUndoToast = useMealUndoToast();
   const generatorInput = { profile, day, mealId: meal.id, preferredFoodIds };
 
   function editWithUndo(message: string, edit: (storedMeal: Meal) => Meal): void {
-    editMeal({ meal, edit }, ({ previous }) => showUndoToast(message, [previous]));
+    editMeal({ meal, edit }, ({ previous }) => showMealUndoToast(message, [previous]));
   }
 
   function suggestFoods(): void {
@@ -66,7 +66,7 @@ export function useMealActions(day: PlanDay, meal: Meal): MealActions {
     changeMealTime({ meal, time }, (result) => {
       if (result.status === 'moved') {
         const movedMeals = [{ ...meal, time }, ...result.shiftedMeals];
-        showUndoToast(movedMeals.map(formatMove).join('\n'), result.previousMeals);
+        showMealUndoToast(movedMeals.map(formatMove).join('\n'), result.previousMeals);
       } else {
         const number = result.blockingMeal.index + 1;
         showToast({ message: t(`mealDetail.move.${result.status}`, { number }) });

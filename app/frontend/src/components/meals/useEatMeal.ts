@@ -1,7 +1,7 @@
 import type { Meal } from '@macrocycle/core';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui';
+import { showUndoToast } from '@/components/ui';
 import { useSetItemsEaten } from '@/queries/plan';
 
 /** Returns a function that marks the uneaten items of a meal eaten and offers Undo. */
@@ -11,13 +11,9 @@ export function useEatMeal(): (meal: Meal) => void {
   return (meal) => {
     const itemIds = meal.items.filter((item) => !item.eaten).map((item) => item.id);
     setItemsEaten({ meal, itemIds, eaten: true }, () =>
-      showToast({
-        message: t('summary.nextMeal.eaten', { number: meal.index + 1 }),
-        action: {
-          label: t('common.undo'),
-          onPress: () => setItemsEaten({ meal, itemIds, eaten: false }),
-        },
-      }),
+      showUndoToast(t('summary.nextMeal.eaten', { number: meal.index + 1 }), () =>
+        setItemsEaten({ meal, itemIds, eaten: false }),
+      ),
     );
   };
 }

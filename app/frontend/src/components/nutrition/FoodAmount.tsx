@@ -1,9 +1,10 @@
-import { convertGramsToOunces, type BasisUnit } from '@macrocycle/core';
+import type { BasisUnit } from '@macrocycle/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, Figure, Text } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
+import { usePortionFormatter } from '@/i18n/usePortionFormatter';
 import { useActivePlan } from '@/queries/activePlan';
 
 interface FoodAmountProps {
@@ -16,15 +17,13 @@ export function FoodAmount({ grams, basisUnit }: FoodAmountProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const { profile } = useActivePlan();
+  const ounces = usePortionFormatter().formatOunces({ grams, basisUnit }, profile.units);
   return (
     <Column align="flex-end">
       <Figure value={formatNumber(grams)} unit={t(`units.${basisUnit}`)} />
-      {profile.units === 'imperial' && basisUnit === 'g' && (
+      {ounces !== null && (
         <Text variant="caption" color="textMuted">
-          {t('units.quantity', {
-            value: formatNumber(convertGramsToOunces(grams), 1),
-            unit: t('units.oz'),
-          })}
+          {ounces}
         </Text>
       )}
     </Column>

@@ -1,4 +1,5 @@
 export * from './DayTypeBars';
+export * from './EntryIcon';
 export * from './FoodAmount';
 export * from './FoodIcon';
 export * from './MacroBar';

@@ -24,7 +24,6 @@ import {
   useTheme,
 } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
-import { useServices } from '@/services/services';
 
 import {
   EMPTY_FORM_VALUES,
@@ -110,11 +109,9 @@ interface QuickAddFormSheetProps {
 
 export function QuickAddFormSheet({ entry, onSave, onClose }: QuickAddFormSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { nativeControls } = useServices();
   const { isCoolingDown, startCooldown } = useCooldown();
   // With one id per sheet, a repeated save stores one entry.
   const [id] = useState(() => entry?.id ?? new Date().toISOString());
-  const [presentationCount, setPresentationCount] = useState(1);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(quickAddFormSchema),
     defaultValues: entry ? toFormValues(entry) : EMPTY_FORM_VALUES,
@@ -127,15 +124,12 @@ export function QuickAddFormSheet({ entry, onSave, onClose }: QuickAddFormSheetP
     onSave(createQuickAddEntry(nutrients, { id, name: name || title }));
   }
 
-  async function confirmDiscard(): Promise<void> {
-    const request = t('offPlan.quickAdd.discard', { returnObjects: true });
-    if (await nativeControls.requestConfirmation(request)) onClose();
-    // A dismissed sheet opens again only when it is remounted.
-    else setPresentationCount((count) => count + 1);
-  }
-
   return (
-    <Sheet key={presentationCount} title={title} onClose={isDirty ? confirmDiscard : onClose}>
+    <Sheet
+      title={title}
+      discardRequest={isDirty ? t('offPlan.quickAdd.discard', { returnObjects: true }) : null}
+      onClose={onClose}
+    >
       <FieldRow>
         <NutrientField control={control} nutrient="kcal" />
         <NameField control={control} />

@@ -1,7 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import type { DayEdit } from '@/actions/planEdits';
-import { showToast } from '@/components/ui';
+import { showUndoToast } from '@/components/ui';
 import { useEditDay } from '@/queries/plan';
 
 interface UndoableDayEdit extends DayEdit {
@@ -13,14 +11,10 @@ interface UndoableDayEdit extends DayEdit {
 
 /** Returns a function that applies an edit and then shows `message` with Undo. */
 export function useUndoableDayEdit(): (dayEdit: UndoableDayEdit) => void {
-  const { t } = useTranslation();
   const { mutate: editDay } = useEditDay();
   return ({ date, edit, revert, message, onSuccess }) =>
     editDay({ date, edit }, () => {
       onSuccess?.();
-      showToast({
-        message,
-        action: { label: t('common.undo'), onPress: () => editDay({ date, edit: revert }) },
-      });
+      showUndoToast(message, () => editDay({ date, edit: revert }));
     });
 }

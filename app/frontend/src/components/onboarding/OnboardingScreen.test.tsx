@@ -171,7 +171,7 @@ test('suggests the meal count that covers the day', async () => {
 test('saves the food preferences of the last step', async () => {
   const { database } = await openScheduleStep();
   await pressButton(/^Food preferences/);
-  await pressControl('checkbox', 'Vegan');
+  await pressControl('radio', 'Vegan');
   await pressButton('Done');
 
   await pressButton('Build my plan');

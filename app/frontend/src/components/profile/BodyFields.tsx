@@ -105,8 +105,6 @@ function MeasurementField({ name, unit, isOptional, parseText }: MeasurementFiel
       unit={unit}
       placeholder={isOptional ? t('profile.optional') : undefined}
       variant={value.text ? 'numeric' : 'body'}
-      // Android selects the text again on the next layout, which the first digit's font change causes.
-      selectTextOnFocus={false}
       error={error}
       value={value.text}
       onChangeText={(text) => setValue(parseText(text))}

@@ -19,7 +19,6 @@ export function HeightFields(): ReactNode {
       value: value.text[part],
       onChangeText: (text) => setValue(parseHeightInput({ ...value.text, [part]: text }, units)),
       onBlur: validate,
-      selectTextOnFocus: false,
     };
   }
 

@@ -92,7 +92,8 @@ describe('food preferences', () => {
   test('names the group that has no workable food', async () => {
     await openEditor('/food-preferences');
 
-    for (const label of ['Vegan', 'Soy', 'Gluten', 'Peanut']) await pressControl('checkbox', label);
+    await pressControl('radio', 'Vegan');
+    for (const label of ['Soy', 'Gluten', 'Peanut']) await pressControl('checkbox', label);
 
     expect(screen.getByText(/no whole food for protein/)).toBeOnTheScreen();
   });

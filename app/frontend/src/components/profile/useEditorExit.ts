@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useDiscardGuard } from '@/components/customFoods/useDiscardGuard';
-import { showToast } from '@/components/ui';
+import { showToast, useDiscardGuard } from '@/components/ui';
 
 /**
  * Asks for confirmation before the screen is left while `hasChanges`. Returns the function that

@@ -1,9 +1,10 @@
-import { convertGramsToOunces, type MealItem, type UnitSystem } from '@macrocycle/core';
+import type { MealItem, UnitSystem } from '@macrocycle/core';
 import type { TFunction } from 'i18next';
 import compact from 'lodash/compact';
 
 import type { MealReminder } from '@/actions/reminders';
 import type { Formatter } from '@/i18n/formatter';
+import { createPortionFormatter } from '@/i18n/usePortionFormatter';
 import type { LocalNotification } from '@/services/notifications';
 
 interface FormatOptions {
@@ -12,19 +13,11 @@ interface FormatOptions {
   units: UnitSystem;
 }
 
-function formatAmount({ grams, basisUnit }: MealItem, options: FormatOptions): string {
-  const { t, formatter, units } = options;
-  const amount = t('units.quantity', {
-    value: formatter.formatNumber(grams),
-    unit: t(`units.${basisUnit}`),
-  });
-  if (units === 'metric' || basisUnit !== 'g') return amount;
-
-  const ounces = t('units.quantity', {
-    value: formatter.formatNumber(convertGramsToOunces(grams), 1),
-    unit: t('units.oz'),
-  });
-  return t('reminders.notification.amountWithOunces', { amount, ounces });
+function formatAmount(item: MealItem, { t, formatter, units }: FormatOptions): string {
+  const portionFormatter = createPortionFormatter(t, formatter);
+  const amount = portionFormatter.formatAmount(item);
+  const ounces = portionFormatter.formatOunces(item, units);
+  return ounces ? t('reminders.notification.amountWithOunces', { amount, ounces }) : amount;
 }
 
 function formatItem(item: MealItem, options: FormatOptions): string {

@@ -10,7 +10,7 @@ import {
   ProgressBar,
   Row,
   Section,
-  showToast,
+  showUndoToast,
   Text,
 } from '@/components/ui';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
@@ -28,13 +28,7 @@ function ShoppingProgress({ weekStartDate, sections, tickedItemKeys }: ShoppingL
   function clearTicks(): void {
     const ticks = { weekStartDate, itemKeys: tickedItemKeys };
     setItemsTicked({ ...ticks, isTicked: false }, () =>
-      showToast({
-        message: t('shopping.ticksCleared'),
-        action: {
-          label: t('common.undo'),
-          onPress: () => setItemsTicked({ ...ticks, isTicked: true }),
-        },
-      }),
+      showUndoToast(t('shopping.ticksCleared'), () => setItemsTicked({ ...ticks, isTicked: true })),
     );
   }
 

@@ -8,13 +8,12 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ButtonRow } from '@/components/gramsSheet/ButtonRow';
-import { Button, Card, Column, Text } from '@/components/ui';
+import { Button, ButtonRow, Card, Column, Text } from '@/components/ui';
 import { useActivePlan } from '@/queries/activePlan';
 import { usePlanWeek } from '@/queries/plan';
 import { useApplyWeekSwap, useSetSwapOffer, useSwapOffer } from '@/queries/swaps';
 
-import { useUndoToast } from './useUndoToast';
+import { useMealUndoToast } from './useMealUndoToast';
 
 /** After a swap in `meal`, offers the same swap in the remaining meals of its week. */
 export function WeekSwapCard({ meal }: { meal: Meal }): ReactNode {
@@ -24,7 +23,7 @@ export function WeekSwapCard({ meal }: { meal: Meal }): ReactNode {
   const { mutate: applyWeekSwap, isPending } = useApplyWeekSwap();
   const offer = useSwapOffer(meal.id);
   const setSwapOffer = useSetSwapOffer();
-  const showUndoToast = useUndoToast();
+  const showMealUndoToast = useMealUndoToast();
   // Undo removes the swapped item, and the grams sheet can switch it between raw and cooked.
   const swappedItem =
     offer &&
@@ -45,7 +44,7 @@ export function WeekSwapCard({ meal }: { meal: Meal }): ReactNode {
   const acceptOffer = (): void =>
     applyWeekSwap(weekSwap, ({ previous }) => {
       setSwapOffer(meal.id, null);
-      showUndoToast(
+      showMealUndoToast(
         t('mealDetail.weekSwap.done', { name: food.name, count: previous.length }),
         previous,
       );

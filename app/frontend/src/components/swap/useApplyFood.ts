@@ -8,11 +8,11 @@ import {
 } from '@macrocycle/core';
 import { useTranslation } from 'react-i18next';
 
-import { usePortionFormatter } from '@/components/gramsSheet/usePortionFormatter';
 import { useCooldown } from '@/components/ui';
+import { usePortionFormatter } from '@/i18n/usePortionFormatter';
 import { useApplyFoodMutation, useSetSwapOffer } from '@/queries/swaps';
 
-import { useUndoToast } from './useUndoToast';
+import { useMealUndoToast } from './useMealUndoToast';
 
 interface ApplyFoodResult {
   /** Swaps or adds `food` and offers Undo. The second call of a double tap is ignored. */
@@ -26,7 +26,7 @@ export function useApplyFood(): ApplyFoodResult {
   const { mutate, isPending } = useApplyFoodMutation();
   const { isCoolingDown, startCooldown } = useCooldown();
   const setSwapOffer = useSetSwapOffer();
-  const showUndoToast = useUndoToast();
+  const showMealUndoToast = useMealUndoToast();
 
   function offerWeekSwap(item: MealItem, food: Food): void {
     // After chicken to cod to turkey, the food to replace across the week is still the chicken.
@@ -48,7 +48,7 @@ export function useApplyFood(): ApplyFoodResult {
       });
       if (itemId !== null) offerWeekSwap(getMealItem(previous, itemId), food);
       onSuccess();
-      showUndoToast(message, [previous]);
+      showMealUndoToast(message, [previous]);
     });
   }
 

@@ -5,12 +5,14 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, type ReactNode } from 'react';
+import { createContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/constants/layout';
+import type { ConfirmationRequest } from '@/services/nativeControls';
+import { useServices } from '@/services/services';
 
 import { Text } from './Text';
 import { useTheme } from './theme';
@@ -45,7 +47,7 @@ function Handle(): ReactNode {
   );
 }
 
-interface SheetProps {
+interface SheetModalProps {
   /** The heading and the accessible name. */
   title: string;
   /** Replaces the visible heading. */
@@ -55,11 +57,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/**
- * A bottom sheet that is open while it is mounted. `children` render in a portal, outside the
- * screen's navigation and form contexts.
- */
-export function Sheet({ title, header, onClose, children }: SheetProps): ReactNode {
+function SheetModal({ title, header, onClose, children }: SheetModalProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -112,6 +110,28 @@ export function Sheet({ title, header, onClose, children }: SheetProps): ReactNo
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+interface SheetProps extends SheetModalProps {
+  /** Set while the sheet has unsaved input. `onClose` is then called only after this confirmation. */
+  discardRequest?: ConfirmationRequest | null;
+}
+
+/**
+ * A bottom sheet that is open while it is mounted. `children` render in a portal, outside the
+ * screen's navigation and form contexts.
+ */
+export function Sheet({ discardRequest, onClose, ...modalProps }: SheetProps): ReactNode {
+  const { nativeControls } = useServices();
+  const [presentationCount, setPresentationCount] = useState(1);
+
+  async function requestClose(): Promise<void> {
+    if (!discardRequest || (await nativeControls.requestConfirmation(discardRequest))) onClose();
+    // A dismissed modal opens again only when it is remounted.
+    else setPresentationCount((count) => count + 1);
+  }
+
+  return <SheetModal key={presentationCount} onClose={requestClose} {...modalProps} />;
 }
 
 const styles = StyleSheet.create({

@@ -14,6 +14,7 @@ export function Switch({ label, value, onChange }: SwitchProps): ReactNode {
   const { colors } = useTheme();
   return (
     <NativeSwitch
+      accessible
       aria-label={label}
       value={value}
       onValueChange={onChange}

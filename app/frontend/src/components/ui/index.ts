@@ -1,6 +1,7 @@
 export * from './Badge';
 export * from './Banner';
 export * from './Button';
+export * from './ButtonRow';
 export * from './Card';
 export * from './CheckCircle';
 export * from './Chip';
@@ -38,3 +39,4 @@ export * from './Touchable';
 export * from './useAnimatedFraction';
 export * from './useBackButton';
 export * from './useCooldown';
+export * from './useDiscardGuard';

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/constants/layout';
+import { i18n } from '@/i18n';
 
 import { Row } from './Flex';
 import { Text } from './Text';
@@ -28,6 +29,10 @@ export function showToast(options: ToastOptions): void {
     props: options,
     visibilityTime: options.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
   });
+}
+
+export function showUndoToast(message: string, onUndo: () => void): void {
+  showToast({ message, action: { label: i18n.t('common.undo'), onPress: onUndo } });
 }
 
 export function hideToast(): void {

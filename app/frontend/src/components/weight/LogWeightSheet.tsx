@@ -1,5 +1,5 @@
 import { getMaxWeightDate, parseWeightInput, type WeightEntry } from '@macrocycle/core';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,6 @@ import { useWeightFormatter } from '@/i18n/useWeightFormatter';
 import { useActivePlan } from '@/queries/activePlan';
 import { useCurrentTime } from '@/queries/currentTime';
 import { useDeleteWeightEntry, useSaveWeightEntry, useWeightEntry } from '@/queries/weightEntries';
-import { useServices } from '@/services/services';
 
 import { useWeightChangeToast } from './useWeightChangeToast';
 import { useWeightForm } from './useWeightForm';
@@ -22,14 +21,12 @@ interface LogWeightSheetProps {
 
 export function LogWeightSheet({ entry, onClose }: LogWeightSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { nativeControls } = useServices();
   const { profile, today } = useActivePlan();
   const now = useCurrentTime();
   const { formatWeight, weightUnit } = useWeightFormatter(profile.units);
   const saveMutation = useSaveWeightEntry();
   const deleteMutation = useDeleteWeightEntry();
   const showChangeToast = useWeightChangeToast();
-  const [presentationCount, setPresentationCount] = useState(1);
 
   const { control, handleSubmit } = useWeightForm(entry);
   const { isDirty } = useFormState({ control });
@@ -57,18 +54,11 @@ export function LogWeightSheet({ entry, onClose }: LogWeightSheetProps): ReactNo
     });
   }
 
-  async function confirmDiscard(): Promise<void> {
-    const request = t('weight.sheet.discard', { returnObjects: true });
-    if (await nativeControls.requestConfirmation(request)) onClose();
-    // A dismissed sheet opens again only when it is remounted.
-    else setPresentationCount((count) => count + 1);
-  }
-
   return (
     <Sheet
-      key={presentationCount}
       title={t(entry ? 'weight.sheet.editTitle' : 'weight.log')}
-      onClose={isDirty ? confirmDiscard : onClose}
+      discardRequest={isDirty ? t('weight.sheet.discard', { returnObjects: true }) : null}
+      onClose={onClose}
     >
       <NumberField
         label={t('weight.sheet.weight')}

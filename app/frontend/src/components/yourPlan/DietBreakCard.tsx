@@ -8,7 +8,7 @@ import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, showToast, useCooldown } from '@/components/ui';
+import { Button, Card, showUndoToast, useCooldown } from '@/components/ui';
 import { useWeightFormatter } from '@/i18n/useWeightFormatter';
 import { useActivePlan } from '@/queries/activePlan';
 import { useEditProfile } from '@/queries/profile';
@@ -53,10 +53,10 @@ export function DietBreakCard({ forecastWeightKg }: DietBreakCardProps): ReactNo
     editProfile(
       (storedProfile) => applyChange(storedProfile, today),
       () =>
-        showToast({
-          message: t(isRunning ? 'yourPlan.dietBreak.ended' : 'yourPlan.dietBreak.started'),
-          action: { label: t('common.undo'), onPress: restoreDietBreaks },
-        }),
+        showUndoToast(
+          t(isRunning ? 'yourPlan.dietBreak.ended' : 'yourPlan.dietBreak.started'),
+          restoreDietBreaks,
+        ),
     );
   }
 

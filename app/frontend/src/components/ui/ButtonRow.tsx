@@ -1,8 +1,9 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/components/ui';
 import { SPACING } from '@/constants/layout';
+
+import { Row } from './Flex';
 
 /** Up to two buttons side by side, or stacked when their labels do not fit. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {

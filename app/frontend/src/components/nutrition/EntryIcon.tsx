@@ -2,7 +2,7 @@ import type { FoodEntry } from '@macrocycle/core';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { FoodIcon } from '@/components/nutrition';
+import { FoodIcon } from './FoodIcon';
 
 const MIN_WINDOW_WIDTH = 360;
 
