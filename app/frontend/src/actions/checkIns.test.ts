@@ -2,7 +2,7 @@ import { addDays } from '@macrocycle/core';
 
 import type { Database } from '@/db/database';
 import { readPlanDay } from '@/db/plan';
-import { BEHIND_PACE } from '@/testing/checkInScenario';
+import { BEHIND_PACE } from '@/testing/planScenarios';
 import { createTestDatabase, DEFAULT_NOW, MONDAY } from '@/testing/testDatabase';
 
 import { runAction, type Action } from './action';

@@ -17,7 +17,7 @@ import { readPlanDays } from '@/db/plan';
 import { readLatestWeightEntries } from '@/db/weightEntries';
 import { readWeightPeriod } from '@/db/weightPeriods';
 
-import { getActivePlan, type ActionContext } from './action';
+import { findActivePlan, getActivePlan, type ActionContext } from './action';
 
 export async function readPlanOverviewInput(context: ActionContext): Promise<PlanOverviewInput> {
   const { connection } = context;
@@ -42,10 +42,12 @@ export async function getPlanOverview(context: ActionContext): Promise<PlanOverv
 /** Returns null before the target date, and if no weigh-in lies near it. */
 export async function findGoalResult(context: ActionContext): Promise<GoalResult | null> {
   const { connection } = context;
-  const { profile, today } = await getActivePlan(context);
-  const targetDate = getTargetDate(profile);
+  // Summary refetches this once more after all data is deleted.
+  const activePlan = await findActivePlan(context);
+  const targetDate = activePlan && getTargetDate(activePlan.profile);
   if (!targetDate) return null;
 
+  const { profile, today } = activePlan;
   const startEntries = await readWeightPeriod(connection, profile.dietStartDate);
   const finalEntries = await readWeightPeriod(
     connection,

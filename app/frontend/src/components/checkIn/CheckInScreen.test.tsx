@@ -1,9 +1,10 @@
+import { addDays, toInstant } from '@macrocycle/core';
 import { screen } from 'expo-router/testing-library';
 
-import { pressButton, renderApp, type Scenario } from '@/testing';
-import { BEHIND_PACE } from '@/testing/checkInScenario';
+import { enterText, MONDAY, pressButton, renderApp, resumeApp, type Scenario } from '@/testing';
+import { BEHIND_PACE } from '@/testing/planScenarios';
 
-const CARD_TITLE = /Your weekly check-in is ready/;
+const CARD_TITLE = /Your check-in is ready/;
 
 test('the card leads through the Paywall to the check-in without an entitlement', async () => {
   await renderApp({ scenario: BEHIND_PACE });
@@ -48,8 +49,19 @@ test('declining removes the card until Undo', async () => {
   expect(screen.getByText(CARD_TITLE)).toBeOnTheScreen();
 });
 
+test('a weight logged from the check-in makes the pace available', async () => {
+  await renderApp({ url: '/check-in', scenario: BEHIND_PACE, isPro: true });
+  await resumeApp(toInstant(addDays(MONDAY, 9), '08:00'));
+
+  await pressButton('Log weight');
+  await enterText('Weight', '85');
+  await pressButton('Save');
+
+  expect(screen.getByText('Needed')).toBeOnTheScreen();
+});
+
 test.each<[string, string, Partial<Scenario>]>([
-  ['Right on pace', 'Done', { weeklyLossKg: 0.45 }],
+  ['On pace', 'Done', { weeklyLossKg: 0.45 }],
   ['Faster than you need', 'Update my plan', { weeklyLossKg: 1.2 }],
   ['A few more weigh-ins', 'Log weight', { weeklyLossKg: null }],
   ['Give this plan a full week', 'Done', { adherenceShare: 0.3 }],

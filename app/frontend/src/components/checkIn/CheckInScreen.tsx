@@ -7,6 +7,7 @@ import type { CheckInReview } from '@/actions/checkIns';
 import { Column, EmptyState, QueryContent, Screen, StackHeader, Text } from '@/components/ui';
 import { LogWeightSheet } from '@/components/weight/LogWeightSheet';
 import { CHECK_IN_ICON } from '@/components/yourPlan/icons';
+import { OutdatedWeekBanner } from '@/components/yourPlan/OutdatedWeekBanner';
 import { usePlanText } from '@/components/yourPlan/usePlanText';
 import { useFormatter } from '@/i18n/useFormatter';
 import { useCheckInReview } from '@/queries/checkIns';
@@ -55,6 +56,7 @@ function ReviewContent({ review }: { review: CheckInReview }): ReactNode {
       </Column>
       <PaceTiles evaluation={evaluation} />
       <AdviceList outcome={outcome} />
+      {overview.basis.isOutdated && <OutdatedWeekBanner />}
       <TargetsCard
         storedTargets={overview.basis.energyPlan.targetsByDayType.medium}
         proposal={proposal}

@@ -1,20 +1,19 @@
-import { getWeightDirection, type CheckInEvaluation } from '@macrocycle/core';
+import { convertFromKg, getWeightDirection, type CheckInEvaluation } from '@macrocycle/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Figure, Overline, Row, useTheme } from '@/components/ui';
+import { Card, Figure, Overline, Row } from '@/components/ui';
 import type { LabelledFigure } from '@/components/yourPlan/cardParts';
 import { useFormatter } from '@/i18n/useFormatter';
 import { useWeightFormatter } from '@/i18n/useWeightFormatter';
 import { useActivePlan } from '@/queries/activePlan';
 
 function Tile({ label, value, unit }: LabelledFigure): ReactNode {
-  const { isLargeText } = useTheme();
   return (
-    <Card accessible style={[styles.tile, !isLargeText && styles.equalWidth]}>
+    <Card accessible style={styles.tile}>
       <Overline>{label}</Overline>
-      <Figure size={30} value={value} unit={unit} />
+      <Figure size={28} value={value} unit={unit} />
     </Card>
   );
 }
@@ -24,9 +23,14 @@ export function PaceTiles({ evaluation }: { evaluation: CheckInEvaluation }): Re
   const { t } = useTranslation();
   const { units, targetWeightKg } = useActivePlan().profile;
   const { formatNumber } = useFormatter();
-  const { formatWeightValue, weightUnit } = useWeightFormatter(units);
+  const { weightUnit } = useWeightFormatter(units);
   const { pace, adherencePct } = evaluation;
   if (!pace) return null;
+
+  // With one decimal, rates inside and outside the dead band could display the same difference.
+  function formatRate(weeklyLossKg: number): string {
+    return formatNumber(convertFromKg(Math.abs(weeklyLossKg), units), 2);
+  }
 
   const direction = getWeightDirection(pace.observedWeeklyLossKg, units);
   const weeklyUnit = t('checkIn.pace.weeklyUnit', { unit: weightUnit });
@@ -34,12 +38,12 @@ export function PaceTiles({ evaluation }: { evaluation: CheckInEvaluation }): Re
     <Row wrap align="stretch">
       <Tile
         label={t(`yourPlan.forecast.direction.${direction}`)}
-        value={formatWeightValue(Math.abs(pace.observedWeeklyLossKg))}
+        value={formatRate(pace.observedWeeklyLossKg)}
         unit={weeklyUnit}
       />
       <Tile
         label={t(targetWeightKg === null ? 'checkIn.pace.expected' : 'checkIn.pace.required')}
-        value={formatWeightValue(pace.requiredWeeklyLossKg)}
+        value={formatRate(pace.requiredWeeklyLossKg)}
         unit={weeklyUnit}
       />
       {adherencePct !== null && (
@@ -54,6 +58,5 @@ export function PaceTiles({ evaluation }: { evaluation: CheckInEvaluation }): Re
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: 0, paddingVertical: 10, paddingLeft: 12, paddingRight: 2 },
-  equalWidth: { flexBasis: 0 },
+  tile: { flexGrow: 1, alignItems: 'center', gap: 0, paddingVertical: 10, paddingHorizontal: 4 },
 });

@@ -26,6 +26,8 @@ export function ForecastCard({ overview }: { overview: PlanOverview }): ReactNod
   const { formatWeightValue, weightUnit } = useWeightFormatter(units);
   const { goalLabel, describeTargetStatus } = usePlanText();
   const { pace, isPaceTooFast, forecast, targetStatus } = overview;
+  const direction = getWeightDirection(pace.weeklyLossKg, units);
+  const isExpectedLoss = pace.source === 'formula' && direction === 'loss';
   const figures = compact([
     {
       label: t(`yourPlan.forecast.currentWeight.${pace.source}`),
@@ -33,7 +35,9 @@ export function ForecastCard({ overview }: { overview: PlanOverview }): ReactNod
       unit: weightUnit,
     },
     {
-      label: t(`yourPlan.forecast.direction.${getWeightDirection(pace.weeklyLossKg, units)}`),
+      label: isExpectedLoss
+        ? t('yourPlan.forecast.expectedLoss')
+        : t(`yourPlan.forecast.direction.${direction}`),
       value: formatWeightValue(Math.abs(pace.weeklyLossKg)),
       unit: t('yourPlan.forecast.weeklyUnit', { unit: weightUnit }),
     },

@@ -11,6 +11,7 @@ import {
   renderApp,
   restartApp,
 } from '@/testing';
+import { UNREACHABLE_TARGET } from '@/testing/planScenarios';
 
 async function openPlanAfterWeighIn(weightKg: number) {
   const services = await renderApp();
@@ -33,20 +34,7 @@ test('updates the week on request after a weigh-in below BMI 18.5', async () => 
 });
 
 test('states the reachable weight and date of an unreachable target without an entitlement', async () => {
-  await renderApp({
-    url: '/plan',
-    scenario: {
-      ...FIRST_DAY,
-      remainingDayCount: 56,
-      profile: {
-        sex: 'female',
-        heightCm: 165,
-        startWeightKg: 78,
-        activity: 1.2,
-        targetWeightKg: 72,
-      },
-    },
-  });
+  await renderApp({ url: '/plan', scenario: UNREACHABLE_TARGET });
 
   expect(screen.getByText(/reach 76\.7\skg on the day, or 72\.0\skg by Dec/)).toBeOnTheScreen();
 });
@@ -66,7 +54,7 @@ test('a double tap starts a diet break, which Summary shows', async () => {
   await pressButton('End the break today');
   await pressButton('Back');
 
-  expect(screen.getByText('Maintenance calories through Sun, Mar 14.')).toBeOnTheScreen();
+  expect(screen.getByText('At maintenance through Sun, Mar 14')).toBeOnTheScreen();
 });
 
 test('ending a diet break restores the deficit', async () => {

@@ -2,8 +2,8 @@ export const checkIn = {
   title: 'Weekly check-in',
   pro: 'Pro',
   card: {
-    title: 'Your weekly check-in is ready',
-    subtitle: 'See whether your calories need to change.',
+    title: 'Your check-in is ready',
+    subtitle: "Review this week's pace.",
   },
   nextDate: 'Your next check-in is on {{date}}.',
   notDue: {
@@ -14,8 +14,9 @@ export const checkIn = {
   },
   outcome: {
     onPace: {
-      title: 'Right on pace',
-      reason: 'Your weight is moving at about the rate it should. Keep doing what you are doing.',
+      title: 'On pace',
+      reason:
+        "Your pace is close enough that any gap could be noise on the scale. Keep doing what you're doing.",
     },
     tooSlow: {
       title: 'Behind pace',
@@ -56,7 +57,7 @@ export const checkIn = {
     same: 'same',
     mediumDay: 'On a medium day.',
     otherDays: 'High and low days move with it.',
-    weightUpdate: 'The check-in makes {{change}} kcal of this, and your latest weight the rest.',
+    weightUpdate: 'The change is {{change}} kcal, plus an update for your latest weight.',
   },
   forecast: {
     title: '{{day}} forecast: {{weight}}',

@@ -8,13 +8,13 @@ export const yourPlan = {
   percent: '%',
   outdated: {
     message:
-      "This week's meals were planned from a weight that no longer applies. The figures below use your latest, {{weight}}.",
+      "This week's meals were planned from a weight that no longer applies. The calories below use your latest, {{weight}}.",
     update: "Update this week's meals",
     updated: "This week's meals are updated",
   },
   cycle: {
     title: "This week's carb cycle",
-    unit: 'g carbs',
+    unit: 'in grams',
     spokenDay: '{{weekday}}: {{grams}} g carbs.',
     mixedTargets: 'Your targets change during this week. These rows are the ones in force today.',
     training: 'Training and carb days',
@@ -44,6 +44,7 @@ export const yourPlan = {
     },
     currentWeight: { formula: 'Today', trend: 'Trend today' },
     direction: { loss: 'Losing', gain: 'Gaining', steady: 'Pace' },
+    expectedLoss: 'Expected loss',
     weeklyUnit: '{{unit}} a week',
     source: {
       formula: 'Estimated by formula until your weigh-ins show a trend.',
@@ -55,9 +56,9 @@ export const yourPlan = {
       behind:
         "You're heading for {{gap}} above your {{target}} target. Weekly check-ins can still close the gap.",
       unreachable:
-        "{{target}} can't be reached safely by your date. Even with weekly check-ins, the lowest safe weight on the day is {{reachableWeight}}.",
+        "{{target}} can't be reached safely by your date. At the fastest safe pace, you could reach {{reachableWeight}} on the day.",
       reachableLater:
-        "{{target}} can't be reached safely by your date. With weekly check-ins, you could reach {{reachableWeight}} on the day, or {{target}} by {{date}}.",
+        "{{target}} can't be reached safely by your date. At the fastest safe pace, you could reach {{reachableWeight}} on the day, or {{target}} by {{date}}.",
     },
     tooFast: 'This pace is over 1% of your weight a week, which can cost muscle.',
     addTarget: 'Add a target weight',
@@ -90,7 +91,7 @@ export const yourPlan = {
     end: 'End the break today',
     ended: 'Diet break ended',
     runningTitle: 'Diet break · Day {{dayNumber}} of {{dayCount}}',
-    running: 'Maintenance calories through {{date}}.',
+    running: 'At maintenance through {{date}}',
   },
   weeks: {
     title: 'Week by week',
