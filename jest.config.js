@@ -24,6 +24,8 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
 module.exports = {
   // The first test of a screen suite also transforms the app when the cache is cold.
   testTimeout: 120_000,
+  // The default reserves a core, which halves the speed on two.
+  maxWorkers: '100%',
   projects: [
     { ...nodeProject, displayName: 'core', roots: ['<rootDir>/app/core'] },
     {

@@ -19,6 +19,7 @@ const SCREENSHOT_VARIANTS = {
 export default defineConfig<DisplayOptions>({
   outputDir: '.cache/playwright',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
   reporter: 'list',
   timeout: 90_000,

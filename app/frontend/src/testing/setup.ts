@@ -12,6 +12,9 @@ jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-localization', () => ({ useLocales: jest.fn(), useCalendars: jest.fn() }));
 
+// React captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
 beforeEach(() => {
   const { useCalendars, useLocales } = jest.requireMock('expo-localization');
   useLocales.mockReturnValue([{ languageTag: 'en-US', measurementSystem: 'metric' }]);
