@@ -11,7 +11,12 @@ export interface FoodCatalog {
 
 /** Returns a client of the `foods` function under the base URL `functionsUrl`. */
 export function createFoodCatalog(functionsUrl: string): FoodCatalog {
-  const client = axios.create({ baseURL: functionsUrl, timeout: REQUEST_TIMEOUT_MS });
+  const client = axios.create({
+    baseURL: functionsUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    // The system's HTTP cache would keep the searches after the user deletes all data.
+    headers: { 'Cache-Control': 'no-store' },
+  });
   return {
     async searchFoods(request, signal) {
       const response = await client.get<unknown>('/foods', { params: request, signal });

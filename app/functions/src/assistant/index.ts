@@ -49,6 +49,8 @@ export const assistant = onCall(
     timeoutSeconds: 30,
   },
   async (request) => {
+    // iOS can store a POST, with its message and receipt, in the system's HTTP cache.
+    request.rawRequest.res?.set('Cache-Control', 'no-store');
     const handleRequest = await loadHandler();
     return handleRequest(request);
   },

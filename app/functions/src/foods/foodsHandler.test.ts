@@ -63,6 +63,12 @@ test('lets clients cache results for an hour', async () => {
   expect(response.headers.get('Cache-Control')).toBe('public, max-age=3600');
 });
 
+test('forbids caching if the request does', async () => {
+  const response = await requestFoods('q=rice', { headers: { 'Cache-Control': 'no-store' } });
+
+  expect(response.headers.get('Cache-Control')).toBe('no-store');
+});
+
 test('accepts a query of 100 characters', async () => {
   expect((await requestFoods(`q=${'a'.repeat(100)}`)).status).toBe(200);
 });

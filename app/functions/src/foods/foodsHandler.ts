@@ -13,6 +13,12 @@ function sendError(response: Response, status: number, message: string): void {
   response.status(status).set('Cache-Control', 'no-store').json({ error: message });
 }
 
+/** iOS documents only the response's directives, so a request's `no-store` is repeated there. */
+function getCacheControl(request: Request): string {
+  const isNoStore = request.get('Cache-Control')?.includes('no-store');
+  return isNoStore ? 'no-store' : `public, max-age=${CACHE_MAX_AGE_SECONDS}`;
+}
+
 /**
  * Returns the handler of `GET /foods`. Concurrent requests share one call of `loadCatalog`, which
  * is called again only after it rejects.
@@ -54,6 +60,6 @@ export function createFoodsHandler(
     }
 
     const foods = catalog.searchFoods(searchRequest);
-    response.set('Cache-Control', `public, max-age=${CACHE_MAX_AGE_SECONDS}`).json(foods);
+    response.set('Cache-Control', getCacheControl(request)).vary('Cache-Control').json(foods);
   };
 }

@@ -35,3 +35,12 @@ test("the app's client rejects a response that is not a list of foods", async ()
 
   await expect(search).rejects.toThrow('expected array');
 });
+
+test("the app's client forbids caching of its searches", async () => {
+  const server = await startStubServer();
+  server.setResponse(200, []);
+
+  await createFoodCatalog(server.url).searchFoods({ q: 'rice' }).finally(server.close);
+
+  expect(server.requests).toMatchObject([{ headers: { 'cache-control': 'no-store' } }]);
+});
