@@ -30,11 +30,12 @@ function insertFoods(database: Database.Database, entries: CatalogEntry[]): void
 }
 
 /** Foods with one key are one search result: package sizes, or one food in several datasets. */
-function getDuplicateKey({ food, kind }: CatalogEntry): string {
+function getDuplicateKey({ food, kind, words, aliases }: CatalogEntry): string {
   if (kind === 'staple') return food.id;
+  if (kind === 'generic') return JSON.stringify(words);
+  // Labels of one product differ in word order, and in the rounding of their serving.
   const { protein, carb, fat } = food.per100g;
-  const fields = kind === 'generic' ? [food.name] : [food.name, food.brand, protein, carb, fat];
-  return JSON.stringify(fields).toLowerCase();
+  return JSON.stringify([words.toSorted(), aliases, [protein, carb, fat].map(Math.round)]);
 }
 
 /** Indexes the first of each set of duplicates. The others are found only by their barcode. */

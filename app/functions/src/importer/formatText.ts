@@ -1,5 +1,6 @@
 import { tokenizeSearchText } from '@macrocycle/core';
 import capitalize from 'lodash/capitalize';
+import unescape from 'lodash/unescape';
 import uniq from 'lodash/uniq';
 import upperFirst from 'lodash/upperFirst';
 
@@ -10,17 +11,7 @@ const ACRONYM =
   /^(BCAA|DHA|EVOO|GMO|IGA|IPA|IQF|USA?|USDA|(?!(DR|JR|MRS?|MT|ST)$)[^AEIOUY']{1,3})$/;
 const LEGAL_SUFFIXES =
   /(,? (co|company|corp|corporation|inc|incorporated|l\.?l\.?c|l\.?p|ltd)\.?)+$/i;
-const PLACEHOLDER = /^(|n\/a|none|not a branded item|unknown|amount per serving)$/i;
-
-/** GS1 unit codes and other spellings of units in serving descriptions. */
-const UNIT_NAMES = new Map([
-  ['onz', 'oz'],
-  ['oza', 'fl oz'],
-  ['grm', 'g'],
-  ['gram', 'g'],
-  ['grams', 'g'],
-  ['mlt', 'ml'],
-]);
+const PLACEHOLDER = /^(|n\/a|none|not a branded item|unknown)$/i;
 
 function formatWord(word: string): string {
   const isUpperCase = word.replace(/^Mc/, 'MC') === word.toUpperCase();
@@ -35,10 +26,12 @@ function formatCase(text: string): string {
   return upperFirst(text.replace(WORD, formatWord).replace(/(?<=\d ?)G\b/g, 'g'));
 }
 
-function normalizeCharacters(text: string): string {
-  return text
+/** Also decodes the HTML entities and doubled quotes of text that was escaped twice. */
+export function normalizeCharacters(text: string): string {
+  return unescape(text)
     .normalize()
     .replaceAll('’', "'")
+    .replace(/"{2,}/g, '"')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 }
@@ -87,14 +80,4 @@ export function formatBrand(text: string): string | null {
 
 export function formatBrandOwner(text: string): string | null {
   return formatBrand(normalizeCharacters(text).replace(LEGAL_SUFFIXES, '').replace(/ &$/, ''));
-}
-
-/** Returns the household measure in lower case, or null if `text` only repeats the metric amount. */
-export function formatServingDescription(text: string): string | null {
-  const description = normalizeCharacters(text.replace(/\|.*/, ''))
-    .toLowerCase()
-    .replace(WORD, (word) => UNIT_NAMES.get(word) ?? word)
-    .replace(/^[\d.]+ ?(g|ml)$| ?\([\d.]+ ?(g|ml)\)/, '')
-    .trim();
-  return PLACEHOLDER.test(description) || !/\p{L}/u.test(description) ? null : description;
 }

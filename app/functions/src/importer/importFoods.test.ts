@@ -17,6 +17,7 @@ test('counts the rejected rows per reason', () => {
     'missing energy or macro': 2,
     'superseded revision': 1,
     discontinued: 1,
+    'serving is too large': 1,
     'macros exceed the weight': 1,
     'energy contradicts the macros': 2,
   });

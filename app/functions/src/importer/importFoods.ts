@@ -8,6 +8,9 @@ import { GENERIC_DATASETS, type ProgressListener, type UsdaDataset } from './usd
 import type { RejectionListener, RejectionReason, UsdaFood } from './usdaFood';
 import { findImpossibleValue, isLabelEnergyPlausible } from './validateNutrients';
 
+/** A larger serving is the weight of a case, by which USDA divided one serving's nutrients. */
+const MAX_SERVING_GRAMS = 1200;
+
 export type ImportedFood = Food & UsdaFood;
 
 export interface ImportedFoods {
@@ -37,17 +40,16 @@ function createImportedFood(usdaFood: UsdaFood, nutrients: UsdaNutrients): Impor
 }
 
 function findRejectionReason(
-  { name, basisUnit }: UsdaFood,
+  { name, serving, basisUnit }: UsdaFood,
   nutrients: UsdaNutrients,
   dataset: UsdaDataset,
 ): RejectionReason | null {
   if (name === '') return 'missing name';
-  // Manufacturers submit the branded rows. USDA calculates the energy of the others itself.
-  const isEnergyPlausible = dataset !== 'branded' || isLabelEnergyPlausible(nutrients, name);
-  return (
-    findImpossibleValue(nutrients, basisUnit) ??
-    (isEnergyPlausible ? null : 'energy contradicts the macros')
-  );
+  const impossibleValue = findImpossibleValue(nutrients, basisUnit);
+  // Manufacturers submit the branded rows. USDA measures or calculates the others itself.
+  if (impossibleValue || dataset !== 'branded') return impossibleValue;
+  if (serving && serving.grams > MAX_SERVING_GRAMS) return 'serving is too large';
+  return isLabelEnergyPlausible(nutrients, name) ? null : 'energy contradicts the macros';
 }
 
 async function importDataset(

@@ -1,12 +1,8 @@
 import { normalizeBarcode, type BasisUnit } from '@macrocycle/core';
 import round from 'lodash/round';
 
-import {
-  formatBrand,
-  formatBrandedName,
-  formatBrandOwner,
-  formatServingDescription,
-} from './formatText';
+import { formatBrandedServing } from './formatServing';
+import { formatBrand, formatBrandedName, formatBrandOwner } from './formatText';
 import { parseNumber, parseOptionalNumber, readArchiveCsv } from './readArchiveCsv';
 import type { RejectionListener, UsdaFood } from './usdaFood';
 
@@ -65,7 +61,7 @@ async function findCurrentFdcIds(archivePath: string): Promise<Set<number>> {
 function parseLabel(row: LabelRow): Label {
   const basisUnit = BASIS_UNITS.get(row.serving_size_unit.toLowerCase().replace(/\.$/, ''));
   const grams = round(parseOptionalNumber(row, 'serving_size') ?? 0, 1);
-  const description = formatServingDescription(row.household_serving_fulltext);
+  const description = formatBrandedServing(row.household_serving_fulltext);
   const brandOwner = formatBrandOwner(row.brand_owner);
   return {
     fdcId: parseNumber(row, 'fdc_id'),

@@ -1,5 +1,6 @@
 import type { Serving } from '@macrocycle/core';
 
+import { formatGenericServing } from './formatServing';
 import { formatGenericName } from './formatText';
 import { parseNumber, parseOptionalNumber, readArchiveCsv } from './readArchiveCsv';
 import type { GenericDataset } from './usdaArchives';
@@ -47,7 +48,7 @@ async function readServings(archivePath: string): Promise<Map<number, Serving>> 
       ? [amount, unitNames.get(row.measure_unit_id), row.modifier].filter(Boolean).join(' ')
       : row.portion_description;
     sequenceNumbers.set(fdcId, sequenceNumber);
-    servings.set(fdcId, { description: description || null, grams });
+    servings.set(fdcId, { description: formatGenericServing(description), grams });
   });
   return servings;
 }

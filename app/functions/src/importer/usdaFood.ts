@@ -18,6 +18,7 @@ export type RejectionReason =
   | 'discontinued'
   | 'missing name'
   | 'missing energy or macro'
+  | 'serving is too large'
   | 'negative value'
   | 'macros exceed the weight'
   | 'energy exceeds pure fat'
