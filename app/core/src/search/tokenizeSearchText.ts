@@ -39,6 +39,9 @@ const REPLACEMENTS_BY_STEMS = new Map(
   ]),
 );
 
+/** The stems of the one-word regional names. `tokenizeSearchText` replaces each of them. */
+export const REGIONAL_STEMS = [...REPLACEMENTS_BY_STEMS.keys()].filter((key) => !key.includes(' '));
+
 /**
  * Returns the search tokens of a query or a food name, independent of case, accents, apostrophes,
  * plurals and regional names. Tokens hold only letters and digits and are not for display.

@@ -48,9 +48,13 @@ describe('matching', () => {
     ['joined food words', 'peanutbutter', 'Peanut butter'],
     ['a split word', 'sword fish', 'Fish, swordfish, raw'],
     ['a regional name', 'courgette', 'Zucchini'],
+    ['an incomplete regional name', 'courg', 'Zucchini'],
+    ['a typo in a regional name', 'aubergene', 'Eggplant'],
+    ['a quantity', '100g oats', 'Oats'],
+    ['a cooking method', 'steamed salmon', 'Salmon'],
     ["a staple's alias", 'evoo', 'Olive oil'],
     ["words of a staple's USDA name", 'boneless chicken breast', 'Chicken breast'],
-    ['a word that no food has', 'chicken breast 200g', 'Chicken breast'],
+    ['a word that no food has', 'homemade chicken breast', 'Chicken breast'],
     ["a brand's owner", 'summit iron peak shake', 'Protein Shake, Strawberry'],
   ])('finds a food despite %s', (_variation, query, expectedName) => {
     expect(searchNames(query)[0]).toBe(expectedName);
@@ -101,7 +105,7 @@ describe('ranking', () => {
     expect(firstProduct?.name).toBe('Golden Honey Mustard Dipping Sauce');
   });
 
-  test('lists identical products once', () => {
+  test('lists products that differ only in word order and plurals once', () => {
     expect(searchNames('chocolate protein bar')).toEqual(['Chocolate Protein Bar']);
   });
 

@@ -1,7 +1,6 @@
 import {
   FOOD_SEARCH_PAGE_SIZE,
   normalizeBarcode,
-  tokenizeSearchText,
   type Food,
   type FoodSearchRequest,
   type Nutrients,
@@ -12,9 +11,8 @@ import { openCatalogDatabase, type FoodKind } from './catalogFormat';
 import { buildIndexQueries, buildStapleListQuery, type IndexQuery } from './indexQueries';
 import { createSpeller } from './spellings';
 
-// These bound the work of one request. Later results and later tokens are ignored.
+/** Bounds the work of one request. Later results are ignored. */
 const MAX_RESULT_COUNT = 1000;
-const MAX_TOKEN_COUNT = 12;
 
 const SELECT_FOODS = `
   SELECT id, name, brand, food_group AS "group", staple, kcal, protein, carb, fat,
@@ -74,10 +72,8 @@ export function openCatalog(source: string | Buffer): Catalog {
 
   function findRanks(request: FoodSearchRequest, count: number): number[] {
     if (request.q === '') return runIndexQueries([buildStapleListQuery(request)], count);
-    const tokens = tokenizeSearchText(request.q).slice(0, MAX_TOKEN_COUNT);
-    if (tokens.length === 0) return [];
 
-    const { likely, unlikely, shortened } = listSpellings(tokens);
+    const { likely, unlikely, shortened } = listSpellings(request.q);
     const attempts = [
       [...buildIndexQueries(likely, request), ...buildIndexQueries(unlikely, request)],
       ...shortened.map((spelling) => buildIndexQueries([spelling], request)),

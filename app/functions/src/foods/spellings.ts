@@ -1,19 +1,24 @@
-import { tokenizeSearchText } from '@macrocycle/core';
+import { REGIONAL_STEMS, STAPLES, tokenizeSearchText } from '@macrocycle/core';
 import { distance } from 'fastest-levenshtein';
 import differenceBy from 'lodash/differenceBy';
+import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
 import { createPhraseTerm } from './catalogFormat';
+import { simplifyQuery } from './simplifyQuery';
 
 const DIGIT = /\d/;
+/** Bounds the work of one request. Later tokens are ignored. */
+const MAX_TOKEN_COUNT = 12;
 /** Shorter words are one edit away from too many others. */
 const MIN_CORRECTED_LENGTH = 4;
 /** A shorter word with another first letter is a word of its own: "near" is not "pear". */
 const MIN_LENGTH_FOR_INITIAL_TYPO = 5;
 const MIN_LENGTH_FOR_TWO_TYPOS = 8;
 const MIN_SPLIT_LENGTH = 3;
+const MIN_COMPLETED_LENGTH = 3;
 /** One word alone would match foods unrelated to the query. */
 const MIN_SHORTENED_TOKEN_COUNT = 2;
 const MAX_SHORTENED_SPELLING_COUNT = 3;
@@ -21,10 +26,14 @@ const MAX_SHORTENED_SPELLING_COUNT = 3;
 /** Token lists that a query may mean, each list's most literal first. */
 export interface Spellings {
   likely: string[][];
-  /** Corrections of a last word that may merely be incomplete. Their results come last. */
+  /** Completions and corrections of an incomplete last word. Their results come last. */
   unlikely: string[][];
-  /** The query without one of its words, least telling first. For a query that matches nothing. */
+  /** The query without one of its words, least specific first. For a query that matches nothing. */
   shortened: string[][];
+}
+
+function tokenizeQuery(query: string): string[] {
+  return tokenizeSearchText(query).slice(0, MAX_TOKEN_COUNT);
 }
 
 function sortLetters(word: string): string {
@@ -49,9 +58,25 @@ function correctTwoTypos(token: string, terms: string[]): string | undefined {
   return terms.find((term) => distance(token, term) === 2);
 }
 
+function replaceRegionalStem(term: string): string[] {
+  return REGIONAL_STEMS.includes(term) ? tokenizeSearchText(term) : [term];
+}
+
+/** The indexes hold no regional name, so the prefix "courg" must be searched as "zucchini". */
+function completeRegionalStem(prefix: string): string[][] {
+  if (prefix.length < MIN_COMPLETED_LENGTH) return [];
+  return REGIONAL_STEMS.filter((stem) => stem.startsWith(prefix)).map(tokenizeSearchText);
+}
+
 /** Returns a function that lists the spellings of a query. `vocabulary` is most frequent first. */
-export function createSpeller(vocabulary: string[]): (tokens: string[]) => Spellings {
+export function createSpeller(vocabulary: string[]): (query: string) => Spellings {
   const knownTerms = new Set(vocabulary);
+  const stapleTerms = new Set(STAPLES.flatMap(({ name }) => tokenizeSearchText(name)));
+  // "brest" means "breast", although more products have "best".
+  const targetTerms = sortBy([...vocabulary, ...REGIONAL_STEMS], (term) => !stapleTerms.has(term));
+  const targetTermsByInitial = groupBy(targetTerms, (term) => term.charAt(0));
+  const listTermsWithInitial = (token: string): string[] =>
+    targetTermsByInitial[token.charAt(0)] ?? [];
 
   function splitCompound(token: string): string[] | undefined {
     for (let index = MIN_SPLIT_LENGTH; index <= token.length - MIN_SPLIT_LENGTH; index += 1) {
@@ -65,13 +90,13 @@ export function createSpeller(vocabulary: string[]): (tokens: string[]) => Spell
     if (token.length < MIN_CORRECTED_LENGTH || knownTerms.has(token) || DIGIT.test(token)) {
       return [token];
     }
-    const termsWithInitial = vocabulary.filter((term) => term[0] === token[0]);
+    const termsWithInitial = listTermsWithInitial(token);
     const correction =
       correctOneTypo(token, termsWithInitial) ??
       splitCompound(token) ??
       correctTwoTypos(token, termsWithInitial) ??
-      correctOneTypo(token, token.length >= MIN_LENGTH_FOR_INITIAL_TYPO ? vocabulary : []);
-    return [correction ?? token].flat();
+      correctOneTypo(token, token.length >= MIN_LENGTH_FOR_INITIAL_TYPO ? targetTerms : []);
+    return [correction ?? token].flat().flatMap(replaceRegionalStem);
   }
 
   function joinCompounds(tokens: string[]): string[][] {
@@ -82,7 +107,9 @@ export function createSpeller(vocabulary: string[]): (tokens: string[]) => Spell
   }
 
   function isIncomplete(token: string): boolean {
-    return !knownTerms.has(token) && vocabulary.some((term) => term.startsWith(token));
+    return (
+      !knownTerms.has(token) && listTermsWithInitial(token).some((term) => term.startsWith(token))
+    );
   }
 
   /** Omits quantities and unknown tokens first, then the most frequent. */
@@ -93,16 +120,29 @@ export function createSpeller(vocabulary: string[]): (tokens: string[]) => Spell
       .filter(({ length }) => length >= MIN_SHORTENED_TOKEN_COUNT);
   }
 
-  return (tokens) => {
-    const corrections = tokens.map(correctToken);
-    const likelyCorrections = tokens.slice(-1).some(isIncomplete)
-      ? corrections.with(-1, tokens.slice(-1))
-      : corrections;
-    const likely = uniqBy([tokens, ...joinCompounds(tokens), likelyCorrections.flat()], String);
+  /** Returns `tokens` with their typos corrected, and alternatives for an incomplete last token. */
+  function correctTokens(tokens: string[]): { corrected: string[]; alternatives: string[][] } {
+    const lastToken = tokens.at(-1);
+    if (lastToken === undefined || !isIncomplete(lastToken)) {
+      return { corrected: tokens.flatMap(correctToken), alternatives: [] };
+    }
+    const leadingTokens = tokens.slice(0, -1).flatMap(correctToken);
+    const endings = [...completeRegionalStem(lastToken), correctToken(lastToken)];
     return {
-      likely,
-      unlikely: differenceBy([corrections.flat()], likely, String),
-      shortened: omitEachToken(likelyCorrections.flat()),
+      corrected: [...leadingTokens, lastToken],
+      alternatives: endings.map((ending) => [...leadingTokens, ...ending]),
+    };
+  }
+
+  return (query) => {
+    const tokens = tokenizeQuery(query);
+    const simplified = tokenizeQuery(simplifyQuery(query));
+    const { corrected, alternatives } = correctTokens(simplified);
+    const likely = uniqBy([tokens, ...joinCompounds(tokens), simplified, corrected], String);
+    return {
+      likely: likely.filter(({ length }) => length > 0),
+      unlikely: differenceBy(alternatives, likely, String),
+      shortened: omitEachToken(corrected),
     };
   };
 }
