@@ -4,8 +4,9 @@ import { createDatabaseWithMeal } from '@/testing/storedMeals';
 import { DEFAULT_NOW } from '@/testing/testDatabase';
 
 import { getActivePlan, runAction, type ActionContext } from './action';
-import { excludeFood, restorePlanSnapshot } from './foodExclusion';
+import { excludeFood, undoExclusion } from './foodExclusion';
 import { readUpcomingDays } from './mealEdits';
+import { setUnits } from './units';
 
 async function readPlanState(context: ActionContext) {
   return { activePlan: await getActivePlan(context), days: await readUpcomingDays(context) };
@@ -21,12 +22,23 @@ test('an excluded food leaves every upcoming meal', async () => {
   expect(items.map(({ foodId }) => foodId)).not.toContain(CHICKEN_ID);
 });
 
-test('restoring the snapshot undoes an exclusion', async () => {
+test('Undo restores the profile and the meals', async () => {
   const database = await createDatabaseWithMeal();
   const expectedState = await runAction(database, readPlanState, undefined, DEFAULT_NOW);
-  const snapshot = await runAction(database, excludeFood, CHICKEN_ID, DEFAULT_NOW);
+  const revision = await runAction(database, excludeFood, CHICKEN_ID, DEFAULT_NOW);
 
-  await runAction(database, restorePlanSnapshot, snapshot);
+  await runAction(database, undoExclusion, revision, DEFAULT_NOW);
 
   expect(await runAction(database, readPlanState, undefined, DEFAULT_NOW)).toEqual(expectedState);
+});
+
+test('Undo keeps a later change of the profile', async () => {
+  const database = await createDatabaseWithMeal();
+  const revision = await runAction(database, excludeFood, CHICKEN_ID, DEFAULT_NOW);
+  await runAction(database, setUnits, 'imperial', DEFAULT_NOW);
+
+  await runAction(database, undoExclusion, revision, DEFAULT_NOW);
+
+  const { profile } = await runAction(database, getActivePlan, undefined, DEFAULT_NOW);
+  expect(profile.units).toBe('imperial');
 });

@@ -1,4 +1,5 @@
 import type { PlanDay, Profile } from '@macrocycle/core';
+import isEqual from 'lodash/isEqual';
 import union from 'lodash/union';
 
 import { writePlanDays } from '@/db/plan';
@@ -6,7 +7,9 @@ import { writeProfile } from '@/db/profile';
 
 import { getActivePlan, type ActionContext } from './action';
 import { readUpcomingDays } from './mealEdits';
+import type { Revision } from './planEdits';
 import { saveProfile } from './profile';
+import type { UndoResult } from './undo';
 
 /** Everything that a change of the food preferences can overwrite. */
 export interface PlanSnapshot {
@@ -14,25 +17,33 @@ export interface PlanSnapshot {
   days: PlanDay[];
 }
 
-/**
- * Marks a food "Never suggest this" and regenerates the plan. Returns the state before, because
- * lifting the exclusion alone would not bring the food back to its meals.
- */
-export async function excludeFood(context: ActionContext, foodId: string): Promise<PlanSnapshot> {
+async function readPlanSnapshot(context: ActionContext): Promise<PlanSnapshot> {
   const { profile } = await getActivePlan(context);
-  const days = await readUpcomingDays(context);
-  const excludedFoodIds = union(profile.foodPreferences.excludedFoodIds, [foodId]);
-  await saveProfile(context, {
-    ...profile,
-    foodPreferences: { ...profile.foodPreferences, excludedFoodIds },
-  });
-  return { profile, days };
+  return { profile, days: await readUpcomingDays(context) };
 }
 
-export async function restorePlanSnapshot(
-  { connection }: ActionContext,
-  { profile, days }: PlanSnapshot,
-): Promise<void> {
-  await writeProfile(connection, profile);
-  await writePlanDays(connection, days);
+/** Marks a food "Never suggest this" and regenerates the plan. */
+export async function excludeFood(
+  context: ActionContext,
+  foodId: string,
+): Promise<Revision<PlanSnapshot>> {
+  const previous = await readPlanSnapshot(context);
+  const { foodPreferences } = previous.profile;
+  const excludedFoodIds = union(foodPreferences.excludedFoodIds, [foodId]);
+  await saveProfile(context, {
+    ...previous.profile,
+    foodPreferences: { ...foodPreferences, excludedFoodIds },
+  });
+  return { previous, current: await readPlanSnapshot(context) };
+}
+
+/** Also stores the previous days, because a regeneration would not select the food again. */
+export async function undoExclusion(
+  context: ActionContext,
+  { previous, current }: Revision<PlanSnapshot>,
+): Promise<UndoResult> {
+  if (!isEqual(await readPlanSnapshot(context), current)) return 'conflict';
+  await writeProfile(context.connection, previous.profile);
+  await writePlanDays(context.connection, previous.days);
+  return 'undone';
 }

@@ -78,9 +78,9 @@ test('copyMeal changes only the given dates', async () => {
 test('changeMealTime stores nothing if the move crosses an eaten meal', async () => {
   const database = await createDatabaseWithMeal(markEaten(LUNCH));
   const change = { meal: { id: `${MONDAY}-1`, date: MONDAY }, time: '15:00' };
+  const expectedDays = await runAction(database, readUpcomingDays, undefined, DEFAULT_NOW);
 
-  const { previousMeals } = await runAction(database, changeMealTime, change, DEFAULT_NOW);
+  await runAction(database, changeMealTime, change, DEFAULT_NOW);
 
-  const [day] = await runAction(database, readUpcomingDays, undefined, DEFAULT_NOW);
-  expect(day?.meals).toEqual(previousMeals);
+  expect(await runAction(database, readUpcomingDays, undefined, DEFAULT_NOW)).toEqual(expectedDays);
 });

@@ -8,6 +8,7 @@ import {
   setItemPortion,
   setPreferredState,
   switchStateAcrossDays,
+  type DayRebalance,
   type FoodEntry,
   type LocalDate,
   type LocalTime,
@@ -41,9 +42,11 @@ export async function editUpcomingMeals(
   return { previous: intersectionBy(storedMeals, current, 'id'), current };
 }
 
-/** Undoes an edit, given the `previous` meals of its revision. */
-export function restoreMeals({ connection }: ActionContext, meals: Meal[]): Promise<void> {
-  return writeMeals(connection, meals);
+export function applyRebalance(
+  context: ActionContext,
+  { mealFits }: DayRebalance,
+): Promise<Revision<Meal[]>> {
+  return editUpcomingMeals(context, () => mealFits.map(({ meal }) => meal));
 }
 
 export interface PortionChange {
@@ -95,7 +98,7 @@ export interface MealTimeChange {
   time: LocalTime;
 }
 
-export type MealTimeResult = MoveMealResult & { previousMeals: Meal[] };
+export type MealTimeResult = MoveMealResult & Revision<Meal[]>;
 
 /** Stores nothing unless the `status` of the result is `moved`. */
 export async function changeMealTime(
@@ -105,6 +108,7 @@ export async function changeMealTime(
   const { profile } = await getActivePlan(context);
   const day = await readPlanDay(context.connection, meal.date);
   const result = moveMeal(day, meal.id, time, profile);
-  if (result.status === 'moved') await writeMeals(context.connection, result.day.meals);
-  return { ...result, previousMeals: day.meals };
+  if (result.status !== 'moved') return { ...result, previous: [], current: [] };
+  await writeMeals(context.connection, result.day.meals);
+  return { ...result, previous: day.meals, current: result.day.meals };
 }

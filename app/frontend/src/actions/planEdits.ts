@@ -4,7 +4,7 @@ import { readPlanDay, writeMeals, writePlanDays } from '@/db/plan';
 
 import { getActivePlan, type ActionContext } from './action';
 
-/** A value before and after an edit. Storing `previous` undoes the edit. */
+/** A value before and after an edit. */
 export interface Revision<Value> {
   previous: Value;
   current: Value;

@@ -1,4 +1,4 @@
-import type { Food, FoodLibrary, SavedFood } from '@macrocycle/core';
+import type { FoodLibrary, SavedFood } from '@macrocycle/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { selectionAsync } from 'expo-haptics';
 
@@ -9,22 +9,13 @@ import {
   type CustomFoodInput,
   type DeletedFood,
 } from '@/actions/customFoods';
-import {
-  readFoodLibrary,
-  recordFoodUse,
-  setFoodFavorite,
-  type FavoriteChange,
-} from '@/actions/foodUsage';
+import { readFoodLibrary, setFoodFavorite, type FavoriteChange } from '@/actions/foodUsage';
 
 import { useActionMutation, useDatabaseQuery, type ActionMutation } from './database';
 
 export function useFoodLibrary(): UseQueryResult<FoodLibrary<SavedFood>> {
   // Without `gcTime`, Food Search would open on the previous visit's lists and then reorder.
   return useDatabaseQuery({ key: ['foodLibrary'], read: readFoodLibrary, gcTime: 0 });
-}
-
-export function useRecordFoodUse(): ActionMutation<Food> {
-  return useActionMutation(recordFoodUse);
 }
 
 export function useSetFoodFavorite(): ActionMutation<FavoriteChange> {

@@ -1,9 +1,10 @@
-import type { Meal } from '@macrocycle/core';
+import type { DayRebalance, Meal } from '@macrocycle/core';
 
+import { excludeFood, type PlanSnapshot } from '@/actions/foodExclusion';
 import {
+  applyRebalance,
   changeMealTime,
   copyMeal,
-  restoreMeals,
   saveItemPortion,
   type MealCopy,
   type MealTimeChange,
@@ -15,8 +16,12 @@ import { hideToast } from '@/components/ui/toast';
 
 import { useActionMutation, type ActionMutation } from './database';
 
-export function useRestoreMeals(): ActionMutation<Meal[]> {
-  return useActionMutation(restoreMeals);
+export function useExcludeFood(): ActionMutation<string, Revision<PlanSnapshot>> {
+  return useActionMutation(excludeFood, hideToast);
+}
+
+export function useApplyRebalance(): ActionMutation<DayRebalance, Revision<Meal[]>> {
+  return useActionMutation(applyRebalance, hideToast);
 }
 
 export function useSaveItemPortion(): ActionMutation<PortionChange> {

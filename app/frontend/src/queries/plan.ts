@@ -12,10 +12,8 @@ import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
 import {
-  editDay,
   editMeal,
   setItemsEaten,
-  type DayEdit,
   type EatenChange,
   type MealEdit,
   type Revision,
@@ -61,12 +59,6 @@ export function useFirstPlanWeek(): UseQueryResult<PlanWeek | null> {
 
 export function useEnsureNextWeek(): ActionMutation<void> {
   return useActionMutation(ensureNextWeek);
-}
-
-// Each plan mutation hides the current toast, whose Undo would otherwise overwrite the mutation.
-
-export function useEditDay(): ActionMutation<DayEdit, Revision<PlanDay>> {
-  return useActionMutation(editDay, hideToast);
 }
 
 export function useEditMeal(): ActionMutation<MealEdit, Revision<Meal>> {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { QuickAddSheet } from '@/components/offPlan/QuickAddSheet';
+import { useOffPlanActions } from '@/components/offPlan/useOffPlanActions';
 import { Banner, Button, EmptyState, Screen } from '@/components/ui';
 import { SPACING } from '@/constants/layout';
 import { useLocalFoodIndex } from '@/queries/foodSearch';
@@ -59,14 +60,17 @@ function FoodSearchContent({ target, library }: FoodTargetProps): ReactNode {
   const isOnline = useIsOnline();
   const index = useLocalFoodIndex(library.customFoods);
   const { pickFood, gramsSheet } = useFoodPicker(target, () => router.back());
+  const { logEntry } = useOffPlanActions(target.date, () => router.back());
   const [filters, changeFilters] = useFoodFilters(target);
   const [typedText, setTypedText] = useState('');
   const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
   const text = typedText.trim();
+  const openQuickAdd = target.slot ? undefined : () => setIsQuickAddOpen(true);
 
   function renderList(): ReactNode {
-    if (text.length > MAX_FOOD_QUERY_LENGTH)
+    if (text.length > MAX_FOOD_QUERY_LENGTH) {
       return <TextTooLong onClear={() => setTypedText('')} />;
+    }
     const header = <FilterBar filters={filters} onChange={changeFilters} />;
     const listProps = { target, library, filters, header, onPick: pickFood };
     if (text === '') return <Suggestions {...listProps} />;
@@ -76,6 +80,7 @@ function FoodSearchContent({ target, library }: FoodTargetProps): ReactNode {
         index={index}
         text={text}
         onClearFilters={() => changeFilters({ group: null, staplesOnly: false })}
+        onQuickAdd={openQuickAdd}
       />
     );
   }
@@ -95,13 +100,13 @@ function FoodSearchContent({ target, library }: FoodTargetProps): ReactNode {
         </>
       }
       footer={
-        target.slot === null &&
+        openQuickAdd &&
         text === '' && (
           <Button
             variant="secondary"
             icon="flash-outline"
             label={t('foodSearch.quickAdd')}
-            onPress={() => setIsQuickAddOpen(true)}
+            onPress={openQuickAdd}
           />
         )
       }
@@ -110,9 +115,9 @@ function FoodSearchContent({ target, library }: FoodTargetProps): ReactNode {
       {gramsSheet}
       {isQuickAddOpen && (
         <QuickAddSheet
-          date={target.date}
+          initialName={text}
+          onSave={logEntry}
           onClose={() => setIsQuickAddOpen(false)}
-          onLogged={() => router.back()}
         />
       )}
     </Screen>

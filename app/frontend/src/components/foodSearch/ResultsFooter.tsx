@@ -12,9 +12,17 @@ interface ResultsFooterProps {
   /** Undefined if no filter is set. */
   onClearFilters?: () => void;
   onCreateFood: () => void;
+  /** Undefined if the food is for a meal. */
+  onQuickAdd?: () => void;
 }
 
-function NoResults({ search, text, onClearFilters, onCreateFood }: ResultsFooterProps): ReactNode {
+function NoResults({
+  search,
+  text,
+  onClearFilters,
+  onCreateFood,
+  onQuickAdd,
+}: ResultsFooterProps): ReactNode {
   const { t } = useTranslation();
   const createAction = { label: t('customFoods.create'), onPress: onCreateFood };
   const scope = search.catalogStatus === 'complete' ? 'unfiltered' : 'savedOnly';
@@ -31,11 +39,19 @@ function NoResults({ search, text, onClearFilters, onCreateFood }: ResultsFooter
         }
       />
       {onClearFilters && <Button variant="secondary" icon="add" {...createAction} />}
+      {onQuickAdd && (
+        <Button
+          variant="secondary"
+          icon="flash-outline"
+          label={t('foodSearch.quickAddInstead')}
+          onPress={onQuickAdd}
+        />
+      )}
     </>
   );
 }
 
-function EndOfResults({ onClearFilters, onCreateFood }: ResultsFooterProps): ReactNode {
+function EndOfResults({ onClearFilters, onCreateFood, onQuickAdd }: ResultsFooterProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Column gap={4}>
@@ -47,6 +63,9 @@ function EndOfResults({ onClearFilters, onCreateFood }: ResultsFooterProps): Rea
           <Chip icon="search" label={t('foodSearch.clearFilters')} onPress={onClearFilters} />
         )}
         <Chip icon="add" label={t('customFoods.create')} onPress={onCreateFood} />
+        {onQuickAdd && (
+          <Chip icon="flash-outline" label={t('foodSearch.quickAdd')} onPress={onQuickAdd} />
+        )}
       </Row>
     </Column>
   );

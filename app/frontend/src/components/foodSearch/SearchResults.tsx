@@ -11,6 +11,7 @@ interface SearchResultsProps extends SharedListProps {
   text: string;
   filters: FoodFilters;
   onClearFilters: () => void;
+  onQuickAdd?: () => void;
 }
 
 export function SearchResults({
@@ -18,6 +19,7 @@ export function SearchResults({
   text,
   filters,
   onClearFilters,
+  onQuickAdd,
   ...listProps
 }: SearchResultsProps): ReactNode {
   const search = useFoodSearch(index, text, filters);
@@ -40,6 +42,7 @@ export function SearchResults({
           text={text}
           onClearFilters={isFiltered ? onClearFilters : undefined}
           onCreateFood={createFood}
+          onQuickAdd={onQuickAdd}
         />
       }
     />

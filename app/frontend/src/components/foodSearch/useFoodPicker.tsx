@@ -11,9 +11,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { GramsSheet } from '@/components/gramsSheet/GramsSheet';
-import { useLogOffPlanEntry } from '@/components/offPlan/useLogOffPlanEntry';
+import { useOffPlanActions } from '@/components/offPlan/useOffPlanActions';
 import { useApplyFood } from '@/components/swap/useApplyFood';
-import { useRecordFoodUse } from '@/queries/foodLibrary';
 
 import type { FoodTarget } from './foodTarget';
 
@@ -27,8 +26,7 @@ interface FoodPicker {
 export function useFoodPicker({ date, slot }: FoodTarget, onStored: () => void): FoodPicker {
   const { t } = useTranslation();
   const { applyFood } = useApplyFood();
-  const logOffPlanEntry = useLogOffPlanEntry();
-  const recordFoodUse = useRecordFoodUse();
+  const { logEntry } = useOffPlanActions(date, onStored);
   const [draft, setDraft] = useState<{ food: Food; entry: FoodEntry } | null>(null);
 
   function pickFood(food: Food): void {
@@ -41,11 +39,10 @@ export function useFoodPicker({ date, slot }: FoodTarget, onStored: () => void):
     }
   }
 
-  function logEntry(food: Food, entry: FoodEntry): void {
+  function logFood(food: Food, entry: FoodEntry): void {
     setDraft(null);
     // The sheet can switch a staple between raw and cooked.
-    recordFoodUse.mutate(findStaple(entry.foodId) ?? food);
-    logOffPlanEntry(date, entry, onStored);
+    logEntry(entry, findStaple(entry.foodId) ?? food);
   }
 
   const gramsSheet = draft && (
@@ -53,7 +50,7 @@ export function useFoodPicker({ date, slot }: FoodTarget, onStored: () => void):
       key={draft.food.id}
       entry={draft.entry}
       saveLabel={t('foodSearch.logEntry')}
-      onSave={(entry) => logEntry(draft.food, entry)}
+      onSave={(entry) => logFood(draft.food, entry)}
       onClose={() => setDraft(null)}
     />
   );

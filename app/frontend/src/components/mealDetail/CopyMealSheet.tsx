@@ -11,7 +11,6 @@ import xor from 'lodash/xor';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMealUndoToast } from '@/components/swap/useMealUndoToast';
 import {
   Banner,
   Button,
@@ -25,6 +24,7 @@ import {
 import { useActivePlan } from '@/queries/activePlan';
 import { useCopyMeal } from '@/queries/mealEdits';
 import { useEnsureNextWeek, usePlanWeek } from '@/queries/plan';
+import { useMealUndoToast } from '@/queries/undo';
 
 import { CopyDayRow } from './CopyDayRow';
 
@@ -48,9 +48,9 @@ function DestinationForm({
   const areAllSelected = dates.length === destinations.length;
 
   function submitCopy(): void {
-    copyMeal({ source: meal, dates }, ({ previous }) => {
+    copyMeal({ source: meal, dates }, (revision) => {
       onClose();
-      showMealUndoToast(t('mealDetail.copy.done', { count: previous.length }), previous);
+      showMealUndoToast(t('mealDetail.copy.done', { count: revision.current.length }), revision);
     });
   }
 

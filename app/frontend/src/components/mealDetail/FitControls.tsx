@@ -9,10 +9,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useMealUndoToast } from '@/components/swap/useMealUndoToast';
 import { Banner, Button, Column, showToast, Text } from '@/components/ui';
 import { usePortionFormatter } from '@/i18n/usePortionFormatter';
 import { useEditMeal } from '@/queries/plan';
+import { useMealUndoToast } from '@/queries/undo';
 
 function useFormatChange(): (change: ItemChange) => string {
   const { t } = useTranslation();
@@ -37,17 +37,16 @@ export function FitButton({ meal, variant }: FitButtonProps): ReactNode {
   const showMealUndoToast = useMealUndoToast();
 
   function fitMeal(): void {
-    editMeal(
-      { meal, edit: (storedMeal) => fitMealToTarget(storedMeal).meal },
-      ({ previous, current }) => {
-        const { changes } = fitMealToTarget(previous);
-        if (changes.length === 0) return showToast({ message: t('mealDetail.fit.unchanged') });
-        const outcome = t(
-          calculateMealGap(current).isOnTarget ? 'mealDetail.fit.done' : 'mealDetail.fit.closest',
-        );
-        showMealUndoToast([outcome, ...changes.map(formatChange)].join('\n'), [previous]);
-      },
-    );
+    editMeal({ meal, edit: (storedMeal) => fitMealToTarget(storedMeal).meal }, (revision) => {
+      const { changes } = fitMealToTarget(revision.previous);
+      if (changes.length === 0) return showToast({ message: t('mealDetail.fit.unchanged') });
+      const outcome = t(
+        calculateMealGap(revision.current).isOnTarget
+          ? 'mealDetail.fit.done'
+          : 'mealDetail.fit.closest',
+      );
+      showMealUndoToast([outcome, ...changes.map(formatChange)].join('\n'), revision);
+    });
   }
 
   return (

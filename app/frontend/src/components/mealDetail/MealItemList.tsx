@@ -10,12 +10,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GramsSheet } from '@/components/gramsSheet/GramsSheet';
-import { useMealUndoToast } from '@/components/swap/useMealUndoToast';
-import { hideToast, ListCard, Section, showToast, showUndoToast } from '@/components/ui';
+import { hideToast, ListCard, Section, showToast } from '@/components/ui';
 import { useActivePlan } from '@/queries/activePlan';
-import { useExcludeFood, useRestorePlanSnapshot } from '@/queries/foodExclusion';
-import { useSaveItemPortion } from '@/queries/mealEdits';
+import { useExcludeFood, useSaveItemPortion } from '@/queries/mealEdits';
 import { useEditMeal } from '@/queries/plan';
+import { useExclusionUndoToast, useMealUndoToast } from '@/queries/undo';
 
 import { EditableItemRow } from './EditableItemRow';
 
@@ -25,7 +24,7 @@ function EditableItem({ meal, item }: { meal: Meal; item: MealItem }): ReactNode
   const { mutate: editMeal } = useEditMeal();
   const { mutate: saveItemPortion } = useSaveItemPortion();
   const { mutate: excludeFood } = useExcludeFood();
-  const { mutate: restorePlanSnapshot } = useRestorePlanSnapshot();
+  const showExclusionUndoToast = useExclusionUndoToast();
   const showMealUndoToast = useMealUndoToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { name } = item;
@@ -50,14 +49,14 @@ function EditableItem({ meal, item }: { meal: Meal; item: MealItem }): ReactNode
   }
 
   function handleRemove(): void {
-    editMeal({ meal, edit: (storedMeal) => removeItem(storedMeal, item.id) }, ({ previous }) =>
-      showMealUndoToast(t('mealDetail.item.removed', { name }), [previous]),
+    editMeal({ meal, edit: (storedMeal) => removeItem(storedMeal, item.id) }, (revision) =>
+      showMealUndoToast(t('mealDetail.item.removed', { name }), revision),
     );
   }
 
   function handleExclude(): void {
-    excludeFood(item.foodId, (snapshot) =>
-      showUndoToast(t('mealDetail.item.excluded', { name }), () => restorePlanSnapshot(snapshot)),
+    excludeFood(item.foodId, (revision) =>
+      showExclusionUndoToast(t('mealDetail.item.excluded', { name }), revision),
     );
   }
 

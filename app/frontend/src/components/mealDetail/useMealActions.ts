@@ -8,13 +8,13 @@ import {
 } from '@macrocycle/core';
 import { useTranslation } from 'react-i18next';
 
-import { useMealUndoToast } from '@/components/swap/useMealUndoToast';
 import { showToast } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 import { useActivePlan } from '@/queries/activePlan';
 import { useChangeMealTime } from '@/queries/mealEdits';
 import { useEditMeal } from '@/queries/plan';
 import { useSettings } from '@/queries/settings';
+import { useMealUndoToast } from '@/queries/undo';
 
 export interface MealActions {
   suggestFoods: () => void;
@@ -36,7 +36,7 @@ export function useMealActions(day: PlanDay, meal: Meal): MealActions {
   const generatorInput = { profile, day, mealId: meal.id, preferredFoodIds };
 
   function editWithUndo(message: string, edit: (storedMeal: Meal) => Meal): void {
-    editMeal({ meal, edit }, ({ previous }) => showMealUndoToast(message, [previous]));
+    editMeal({ meal, edit }, (revision) => showMealUndoToast(message, revision));
   }
 
   function suggestFoods(): void {
@@ -66,7 +66,7 @@ export function useMealActions(day: PlanDay, meal: Meal): MealActions {
     changeMealTime({ meal, time }, (result) => {
       if (result.status === 'moved') {
         const movedMeals = [{ ...meal, time }, ...result.shiftedMeals];
-        showMealUndoToast(movedMeals.map(formatMove).join('\n'), result.previousMeals);
+        showMealUndoToast(movedMeals.map(formatMove).join('\n'), result);
       } else {
         const number = result.blockingMeal.index + 1;
         showToast({ message: t(`mealDetail.move.${result.status}`, { number }) });

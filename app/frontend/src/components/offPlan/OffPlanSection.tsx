@@ -1,11 +1,4 @@
-import {
-  isQuickAddEntry,
-  removeOffPlanEntry,
-  upsertOffPlanEntry,
-  type FoodEntry,
-  type LocalDate,
-  type PlanDay,
-} from '@macrocycle/core';
+import { isQuickAddEntry, type FoodEntry, type LocalDate } from '@macrocycle/core';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,8 +6,8 @@ import { GramsSheet } from '@/components/gramsSheet/GramsSheet';
 import { ListCard, Section, useCooldown } from '@/components/ui';
 
 import { OffPlanEntryRow } from './OffPlanEntryRow';
-import { QuickAddFormSheet } from './QuickAddFormSheet';
-import { useUndoableDayEdit } from './useUndoableDayEdit';
+import { QuickAddSheet } from './QuickAddSheet';
+import { useOffPlanActions } from './useOffPlanActions';
 
 interface OffPlanSectionProps {
   date: LocalDate;
@@ -27,38 +20,19 @@ export const OffPlanSection = memo(function OffPlanSection({
   entries,
 }: OffPlanSectionProps): ReactNode {
   const { t } = useTranslation();
-  const applyEdit = useUndoableDayEdit();
   const { isCoolingDown, startCooldown } = useCooldown();
   const [editedEntry, setEditedEntry] = useState<FoodEntry | null>(null);
+  const { updateEntry, removeEntry } = useOffPlanActions(date, () => setEditedEntry(null));
 
-  function restoreEntries(day: PlanDay): PlanDay {
-    return { ...day, offPlanEntries: entries };
-  }
-
-  function saveEntry(entry: FoodEntry): void {
-    applyEdit({
-      date,
-      edit: (day) => upsertOffPlanEntry(day, entry),
-      revert: restoreEntries,
-      message: t('offPlan.updated', { name: entry.name }),
-      onSuccess: () => setEditedEntry(null),
-    });
-  }
-
-  function removeEntry({ id, name }: FoodEntry): void {
+  function handleRemove(entry: FoodEntry): void {
     // The second tap of a double tap would hit the row that replaces the removed one.
     if (isCoolingDown) return;
     startCooldown();
-    applyEdit({
-      date,
-      edit: (day) => removeOffPlanEntry(day, id),
-      revert: restoreEntries,
-      message: t('offPlan.removed', { name }),
-    });
+    removeEntry(entry);
   }
 
   if (entries.length === 0) return null;
-  const EditSheet = editedEntry && isQuickAddEntry(editedEntry) ? QuickAddFormSheet : GramsSheet;
+  const EditSheet = editedEntry && isQuickAddEntry(editedEntry) ? QuickAddSheet : GramsSheet;
   return (
     <Section title={t('offPlan.title')}>
       <ListCard>
@@ -67,12 +41,16 @@ export const OffPlanSection = memo(function OffPlanSection({
             key={entry.id}
             entry={entry}
             onEdit={() => setEditedEntry(entry)}
-            onRemove={() => removeEntry(entry)}
+            onRemove={() => handleRemove(entry)}
           />
         ))}
       </ListCard>
       {editedEntry && (
-        <EditSheet entry={editedEntry} onSave={saveEntry} onClose={() => setEditedEntry(null)} />
+        <EditSheet
+          entry={editedEntry}
+          onSave={(entry) => updateEntry(entry, editedEntry)}
+          onClose={() => setEditedEntry(null)}
+        />
       )}
     </Section>
   );

@@ -1,10 +1,4 @@
-import {
-  findRebalanceOffer,
-  getMeal,
-  replaceMeals,
-  type PlanDay,
-  type RebalanceOffer,
-} from '@macrocycle/core';
+import { findRebalanceOffer, type PlanDay, type RebalanceOffer } from '@macrocycle/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,9 +7,10 @@ import { Card, Column, hideToast, Icon, Text, Touchable, useTheme } from '@/comp
 import { useFormatter } from '@/i18n/useFormatter';
 import { useActivePlan } from '@/queries/activePlan';
 import { useCurrentTime } from '@/queries/currentTime';
+import { useApplyRebalance } from '@/queries/mealEdits';
+import { useMealUndoToast } from '@/queries/undo';
 
 import { RebalanceSheet } from './RebalanceSheet';
-import { useUndoableDayEdit } from './useUndoableDayEdit';
 
 interface OfferCardProps {
   day: PlanDay;
@@ -26,7 +21,8 @@ function OfferCard({ day, offer }: OfferCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const { isLargeText } = useTheme();
-  const applyEdit = useUndoableDayEdit();
+  const { mutate: applyRebalance } = useApplyRebalance();
+  const showMealUndoToast = useMealUndoToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { kcalStatus, gapKcal } = offer.before;
 
@@ -37,15 +33,10 @@ function OfferCard({ day, offer }: OfferCardProps): ReactNode {
   }
 
   function applyOffer(): void {
-    const rebalancedMeals = offer.mealFits.map(({ meal }) => meal);
-    const previousMeals = rebalancedMeals.map(({ id }) => getMeal(day, id));
     setIsSheetOpen(false);
-    applyEdit({
-      date: day.date,
-      edit: (storedDay) => replaceMeals(storedDay, rebalancedMeals),
-      revert: (storedDay) => replaceMeals(storedDay, previousMeals),
-      message: t('offPlan.rebalance.applied'),
-    });
+    applyRebalance(offer, (revision) =>
+      showMealUndoToast(t('offPlan.rebalance.applied'), revision),
+    );
   }
 
   return (

@@ -17,6 +17,7 @@ import {
   Row,
   Sheet,
   Text,
+  useCooldown,
 } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 
@@ -106,6 +107,22 @@ interface RebalanceSheetProps {
   onClose: () => void;
 }
 
+/** The sheet stays on screen during its exit animation, where a double tap would apply twice. */
+function ApplyButton({ onApply }: Pick<RebalanceSheetProps, 'onApply'>): ReactNode {
+  const { t } = useTranslation();
+  const { isCoolingDown, startCooldown } = useCooldown();
+  return (
+    <Button
+      label={t('offPlan.rebalance.apply')}
+      disabled={isCoolingDown}
+      onPress={() => {
+        startCooldown();
+        onApply();
+      }}
+    />
+  );
+}
+
 /** Previews each changed amount of `offer` and the gap that remains. */
 export function RebalanceSheet({ offer, onApply, onClose }: RebalanceSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -120,7 +137,7 @@ export function RebalanceSheet({ offer, onApply, onClose }: RebalanceSheetProps)
           message={t('offPlan.rebalance.earlierPending', { count: offer.earlierPendingCount })}
         />
       )}
-      <Button label={t('offPlan.rebalance.apply')} onPress={onApply} />
+      <ApplyButton onApply={onApply} />
     </Sheet>
   );
 }

@@ -12,8 +12,7 @@ import { Button, ButtonRow, Card, Column, Text } from '@/components/ui';
 import { useActivePlan } from '@/queries/activePlan';
 import { usePlanWeek } from '@/queries/plan';
 import { useApplyWeekSwap, useSetSwapOffer, useSwapOffer } from '@/queries/swaps';
-
-import { useMealUndoToast } from './useMealUndoToast';
+import { useMealUndoToast } from '@/queries/undo';
 
 /** After a swap in `meal`, offers the same swap in the remaining meals of its week. */
 export function WeekSwapCard({ meal }: { meal: Meal }): ReactNode {
@@ -42,11 +41,11 @@ export function WeekSwapCard({ meal }: { meal: Meal }): ReactNode {
   const offTargetCount = swappedMeals.map(calculateMealGap).filter((gap) => !gap.isOnTarget).length;
 
   const acceptOffer = (): void =>
-    applyWeekSwap(weekSwap, ({ previous }) => {
+    applyWeekSwap(weekSwap, (revision) => {
       setSwapOffer(meal.id, null);
       showMealUndoToast(
-        t('mealDetail.weekSwap.done', { name: food.name, count: previous.length }),
-        previous,
+        t('mealDetail.weekSwap.done', { name: food.name, count: revision.current.length }),
+        revision,
       );
     });
 

@@ -11,8 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useCooldown } from '@/components/ui';
 import { usePortionFormatter } from '@/i18n/usePortionFormatter';
 import { useApplyFoodMutation, useSetSwapOffer } from '@/queries/swaps';
-
-import { useMealUndoToast } from './useMealUndoToast';
+import { useMealUndoToast } from '@/queries/undo';
 
 interface ApplyFoodResult {
   /** Swaps or adds `food` and offers Undo. The second call of a double tap is ignored. */
@@ -39,7 +38,8 @@ export function useApplyFood(): ApplyFoodResult {
   function applyFood(slot: MealSlot, food: Food, onSuccess: () => void): void {
     if (isPending || isCoolingDown) return;
     startCooldown();
-    mutate({ slot, food }, ({ previous }) => {
+    mutate({ slot, food }, (revision) => {
+      const { previous } = revision;
       const { itemId } = slot;
       const grams = calculatePresetGrams({ meal: previous, itemId }, food);
       const message = t(itemId === null ? 'mealDetail.added' : 'mealDetail.swapped', {
@@ -48,7 +48,7 @@ export function useApplyFood(): ApplyFoodResult {
       });
       if (itemId !== null) offerWeekSwap(getMealItem(previous, itemId), food);
       onSuccess();
-      showMealUndoToast(message, [previous]);
+      showMealUndoToast(message, revision);
     });
   }
 

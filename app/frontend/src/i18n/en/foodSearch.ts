@@ -34,6 +34,7 @@ export const foodSearch = {
   favorite: 'Favorite {{name}}',
   edit: 'Edit {{name}}',
   quickAdd: 'Quick add',
+  quickAddInstead: 'Quick add its calories',
   logEntry: 'Log',
   offline: 'Offline: showing saved foods',
   failed: "Search didn't respond. Showing saved foods.",
