@@ -5,7 +5,7 @@ import { readPlanDays } from '@/db/plan';
 import { createTestDatabase, DEFAULT_NOW, MONDAY } from '@/testing/testDatabase';
 
 import { getActivePlan, runAction } from './action';
-import { ensureCurrentWeek, ensureNextWeek } from './planGeneration';
+import { ensureCurrentWeek, ensureNextWeek, loadWeekDays } from './planGeneration';
 import { logWeight } from './weightEntries';
 
 const NEXT_MONDAY = addDays(MONDAY, 7);
@@ -99,4 +99,16 @@ test('next week is generated in advance only once', async () => {
   await planNextWeek(database);
 
   expect(await readDays(database)).toEqual(expectedDays);
+});
+
+test.each([
+  ['next week', NEXT_MONDAY, 7],
+  ['the week after next', addDays(NEXT_MONDAY, 7), 0],
+  ['a past week', addDays(MONDAY, -7), 0],
+])('loading %s, from %s, generates %i days', async (_name, startDate, expectedDayCount) => {
+  const database = await createTestDatabase();
+
+  const days = await runAction(database, loadWeekDays, startDate, DEFAULT_NOW);
+
+  expect(days).toHaveLength(expectedDayCount);
 });

@@ -78,3 +78,15 @@ export async function ensureNextWeek(context: ActionContext): Promise<void> {
   const week = await readPlanWeek(context.connection, weekStartDate);
   if (!week) await generateWeek(context, weekStartDate);
 }
+
+/** Returns the days from `startDate` to the end of its week, generating next week on first read. */
+export async function loadWeekDays(
+  context: ActionContext,
+  startDate: LocalDate,
+): Promise<PlanDay[]> {
+  const { today } = await getActivePlan(context);
+  const endDate = getWeekEndDate(startDate);
+  const isNextWeek = endDate === addDays(getWeekEndDate(today), DAYS_PER_WEEK);
+  if (isNextWeek) await ensureNextWeek(context);
+  return readPlanDays(context.connection, startDate, endDate);
+}

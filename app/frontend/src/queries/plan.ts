@@ -1,6 +1,5 @@
 import {
   getMeal,
-  getWeekEndDate,
   getWeekStartDate,
   markItemsEaten,
   replaceMeals,
@@ -18,9 +17,8 @@ import {
   type MealEdit,
   type Revision,
 } from '@/actions/planEdits';
-import { ensureNextWeek } from '@/actions/planGeneration';
+import { loadWeekDays } from '@/actions/planGeneration';
 import { hideToast } from '@/components/ui/toast';
-import { readPlanDays } from '@/db/plan';
 import { readFirstPlanWeek } from '@/db/planWeeks';
 import type { PlanWeek } from '@/db/tables';
 
@@ -35,7 +33,7 @@ function useWeekQuery<Selection = PlanDay[]>(
   const startDate = getWeekStartDate(date);
   return useDatabaseQuery({
     key: [PLAN_WEEK_KEY, startDate],
-    read: ({ connection }) => readPlanDays(connection, startDate, getWeekEndDate(startDate)),
+    read: (context) => loadWeekDays(context, startDate),
     select,
   });
 }
@@ -55,10 +53,6 @@ export function useFirstPlanWeek(): UseQueryResult<PlanWeek | null> {
     key: ['firstPlanWeek'],
     read: ({ connection }) => readFirstPlanWeek(connection),
   });
-}
-
-export function useEnsureNextWeek(): ActionMutation<void> {
-  return useActionMutation(ensureNextWeek);
 }
 
 export function useEditMeal(): ActionMutation<MealEdit, Revision<Meal>> {

@@ -1,6 +1,5 @@
 import {
   createShoppingList,
-  getWeekEndDate,
   getWeekStartDate,
   type LocalDate,
   type ShoppingSection,
@@ -10,8 +9,8 @@ import { selectionAsync } from 'expo-haptics';
 import difference from 'lodash/difference';
 import union from 'lodash/union';
 
+import { loadWeekDays } from '@/actions/planGeneration';
 import { setItemsTicked, type TickChange } from '@/actions/shoppingTicks';
-import { readPlanDays } from '@/db/plan';
 import { readTickedItemKeys } from '@/db/shoppingTicks';
 
 import { DATABASE_KEY, useActionMutation, useDatabaseQuery, type ActionMutation } from './database';
@@ -30,9 +29,9 @@ export function useShoppingList(startDate: LocalDate): UseQueryResult<ShoppingLi
   const weekStartDate = getWeekStartDate(startDate);
   return useDatabaseQuery({
     key: [SHOPPING_LIST_KEY, weekStartDate, startDate],
-    read: async ({ connection }) => {
-      const days = await readPlanDays(connection, startDate, getWeekEndDate(startDate));
-      const tickedItemKeys = await readTickedItemKeys(connection, weekStartDate);
+    read: async (context) => {
+      const days = await loadWeekDays(context, startDate);
+      const tickedItemKeys = await readTickedItemKeys(context.connection, weekStartDate);
       return { weekStartDate, sections: createShoppingList(days), tickedItemKeys };
     },
   });

@@ -1,29 +1,22 @@
-import {
-  addDays,
-  copyMealToDays,
-  DAYS_PER_WEEK,
-  getWeekStartDate,
-  type LocalDate,
-  type Meal,
-  type PlanDay,
-} from '@macrocycle/core';
+import { copyMealToDays, type LocalDate, type Meal, type PlanDay } from '@macrocycle/core';
 import xor from 'lodash/xor';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useWeekChoice } from '@/components/meals/useWeekChoice';
 import {
   Banner,
   Button,
   ButtonRow,
+  Column,
   ListCard,
   QueryContent,
   SegmentedControl,
   Sheet,
   Text,
 } from '@/components/ui';
-import { useActivePlan } from '@/queries/activePlan';
 import { useCopyMeal } from '@/queries/mealEdits';
-import { useEnsureNextWeek, usePlanWeek } from '@/queries/plan';
+import { usePlanWeek } from '@/queries/plan';
 import { useMealUndoToast } from '@/queries/undo';
 
 import { CopyDayRow } from './CopyDayRow';
@@ -86,38 +79,31 @@ function DestinationForm({
 
 export function CopyMealSheet({ meal, onClose }: CopyMealSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { today } = useActivePlan();
-  const thisWeekStartDate = getWeekStartDate(today);
-  const nextWeekStartDate = addDays(thisWeekStartDate, DAYS_PER_WEEK);
-  const [weekStartDate, setWeekStartDate] = useState(
-    meal.date < nextWeekStartDate ? thisWeekStartDate : nextWeekStartDate,
-  );
-  const weekQuery = usePlanWeek(weekStartDate);
-  const { mutate: ensureNextWeek } = useEnsureNextWeek();
-
-  function selectWeek(startDate: LocalDate): void {
-    if (startDate > today) ensureNextWeek(undefined, () => setWeekStartDate(startDate));
-    else setWeekStartDate(startDate);
-  }
+  const { startDate, options, selectStartDate } = useWeekChoice(meal.date);
+  const weekQuery = usePlanWeek(startDate);
 
   return (
     <Sheet title={t('mealDetail.copy.title', { number: meal.index + 1 })} onClose={onClose}>
-      <Text color="textMuted">{t('mealDetail.copy.description')}</Text>
+      <Column gap={2}>
+        <Text variant="bodyStrong">
+          {meal.items.map(({ name }) => name).join(t('common.separator'))}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {t('mealDetail.copy.description')}
+        </Text>
+      </Column>
       <SegmentedControl
         label={t('mealDetail.copy.weekLabel')}
-        options={[
-          { value: thisWeekStartDate, label: t('mealDetail.copy.thisWeek') },
-          { value: nextWeekStartDate, label: t('mealDetail.copy.nextWeek') },
-        ]}
-        value={weekStartDate}
-        onChange={selectWeek}
+        options={options}
+        value={startDate}
+        onChange={selectStartDate}
       />
       <QueryContent query={weekQuery}>
         {(days) => (
           <DestinationForm
-            key={weekStartDate}
+            key={startDate}
             meal={meal}
-            days={days.filter(({ date }) => date >= today)}
+            days={days.filter(({ date }) => date >= startDate)}
             onClose={onClose}
           />
         )}

@@ -2,6 +2,7 @@ import {
   getMealInstant,
   getWeekStartDate,
   isMealEaten,
+  toLocalDate,
   toLocalTime,
   type Meal,
 } from '@macrocycle/core';
@@ -31,8 +32,10 @@ export function MealHeader({ meal, mealActions }: MealHeaderProps): ReactNode {
   const { DateTimePicker } = useServices().nativeControls;
   const [openDialog, setOpenDialog] = useState<'time' | 'copy' | null>(null);
   const isEaten = isMealEaten(meal);
-  const isThisWeek = getWeekStartDate(meal.date) === getWeekStartDate(today);
-  const dateText = formatDate(meal.date, isThisWeek ? 'weekday' : 'shortWeekdayMonthDay');
+  // A meal after midnight falls on the calendar date after `meal.date`.
+  const calendarDate = toLocalDate(getMealInstant(meal));
+  const isThisWeek = getWeekStartDate(calendarDate) === getWeekStartDate(today);
+  const dateText = formatDate(calendarDate, isThisWeek ? 'weekday' : 'shortWeekdayMonthDay');
 
   const menuActions = compact<MenuAction>([
     !isEaten &&

@@ -21,7 +21,7 @@ function PlanBrowser({ today }: { today: LocalDate }): ReactNode {
   const { formatDate, formatNumber } = useFormatter();
   const scrollRef: ScrollRef = useRef(null);
   const selection = useDateSelection(today);
-  const { selectedDate, weekOffset, selectDate } = selection;
+  const { selectedDate, selectDate } = selection;
   const weekQuery = usePlanWeek(selectedDate);
   const day = weekQuery.data?.find(({ date }) => date === selectedDate);
   const overline = day
@@ -36,9 +36,7 @@ function PlanBrowser({ today }: { today: LocalDate }): ReactNode {
       <IconButton
         icon="cart-outline"
         label={t('shopping.title')}
-        onPress={() =>
-          router.navigate(weekOffset > 0 ? '/shopping-list?week=next' : '/shopping-list')
-        }
+        onPress={() => router.navigate(`/shopping-list?date=${selectedDate}`)}
       />
       <LogFoodButton date={selectedDate} disabled={!day || selectedDate > today} />
     </>

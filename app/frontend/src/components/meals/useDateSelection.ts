@@ -7,7 +7,7 @@ import {
 } from '@macrocycle/core';
 import { useState } from 'react';
 
-import { useEnsureNextWeek, useFirstPlanWeek } from '@/queries/plan';
+import { useFirstPlanWeek } from '@/queries/plan';
 
 export interface DateSelection {
   selectedDate: LocalDate;
@@ -25,7 +25,6 @@ export interface DateSelection {
 export function useDateSelection(today: LocalDate): DateSelection {
   const [selectedDate, selectDate] = useState(today);
   const { data: firstWeek } = useFirstPlanWeek();
-  const { mutate: ensureNextWeek } = useEnsureNextWeek();
   const currentWeekStartDate = getWeekStartDate(today);
   const weekStartDate = getWeekStartDate(selectedDate);
   const weekOffset = countDaysBetween(currentWeekStartDate, weekStartDate) / DAYS_PER_WEEK;
@@ -33,8 +32,7 @@ export function useDateSelection(today: LocalDate): DateSelection {
 
   function shiftWeek(weekCount: number): void {
     const startDate = addDays(weekStartDate, weekCount * DAYS_PER_WEEK);
-    if (startDate > today) ensureNextWeek(undefined, () => selectDate(startDate));
-    else selectDate(startDate === currentWeekStartDate ? today : startDate);
+    selectDate(startDate === currentWeekStartDate ? today : startDate);
   }
 
   return {

@@ -39,9 +39,8 @@ test('imperial users see pounds beside the metric weight', async () => {
   expect(getChickenRow()).toHaveTextContent(/\d\.\d lb[\d.]+\sk?g$/);
 });
 
-test("a tick on next week's list is still there on its Monday", async () => {
-  const services = await renderApp({ url });
-  await pressControl('radio', 'Next week');
+test("a tick on Sunday's list is still there on Monday", async () => {
+  const services = await renderApp({ url, now: toInstant('2027-03-14', '10:00') });
   await pressElement(getChickenRow());
 
   await restartApp(services, { url, now: toInstant('2027-03-15', '06:10') });
@@ -85,6 +84,7 @@ test("the empty list after Sunday's last meal leads to next week", async () => {
     now: toInstant('2027-03-14', '21:00'),
     scenario: { ...FIRST_DAY, adherenceShare: 1 },
   });
+  await pressControl('radio', 'Rest of this week');
 
   await pressButton('Shop for next week');
 

@@ -56,7 +56,7 @@ export function WeekSwapCard({ meal }: { meal: Meal }): ReactNode {
           {t('mealDetail.weekSwap.title', { name: replacedItem.name, count })}
         </Text>
         <Text variant="caption" color="textMuted">
-          {t('mealDetail.weekSwap.description', { name: food.name })}
+          {t('mealDetail.weekSwap.description')}
         </Text>
         {offTargetCount > 0 && (
           <Text variant="captionStrong" color="accentText">

@@ -43,7 +43,7 @@ export const mealDetail = {
   weekSwap: {
     title_one: '{{count}} more meal this week has {{name}}',
     title_other: '{{count}} more meals this week have {{name}}',
-    description: 'Use {{name}} there too? Each meal gets its own grams.',
+    description: 'Make the same swap, with grams to fit each meal?',
     offTarget_one: '{{count}} meal would be off target.',
     offTarget_other: '{{count}} meals would be off target.',
     accept_one: 'Swap it too',
@@ -76,8 +76,6 @@ export const mealDetail = {
     title: 'Copy Meal {{number}} to other days',
     description: 'Same foods, with grams to fit each day.',
     weekLabel: 'Week',
-    thisWeek: 'This week',
-    nextWeek: 'Next week',
     noDays: 'No other day in this week can take this meal. Choose the other week above.',
     selectAll: 'Select all',
     clear: 'Clear',

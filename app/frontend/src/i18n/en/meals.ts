@@ -13,6 +13,7 @@ export const meals = {
   kcalTarget: '/ {{target}} kcal',
   week: {
     current: 'This week',
+    remaining: 'Rest of this week',
     next: 'Next week',
     previous: 'Last week',
     showPrevious: 'Show the week before',

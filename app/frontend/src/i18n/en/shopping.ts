@@ -1,7 +1,6 @@
 export const shopping = {
   title: 'Shopping list',
   weekLabel: 'Week to shop for',
-  week: { current: 'Rest of this week', next: 'Next week' },
   section: {
     produce: 'Produce',
     meatAndFish: 'Meat and fish',
@@ -24,15 +23,8 @@ export const shopping = {
   shareTitle: 'Shopping list, {{dateRange}}',
   shareLine: '- {{food}}: {{amount}}',
   empty: {
-    current: {
-      title: 'Nothing left to buy this week',
-      description: "This week's meals are all done.",
-      action: 'Shop for next week',
-    },
-    next: {
-      title: 'Nothing to buy for next week yet',
-      description: "Its foods appear here once it's planned.",
-      action: 'Plan next week',
-    },
+    title: 'Nothing left to buy',
+    description: 'No meals are left to eat on these days.',
+    action: 'Shop for next week',
   },
 } as const;
