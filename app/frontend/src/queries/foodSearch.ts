@@ -34,10 +34,13 @@ function cacheInBackground(database: Database, foods: Parameters<typeof cacheFoo
   runAction(database, cacheFoods, foods).catch(noop);
 }
 
-/** Indexes the staples, `customFoods`, and the catalog foods that were cached at mount. */
+/**
+ * Indexes the staples, `customFoods`, and the catalog foods that were cached at mount. The index is
+ * empty while the cache is read, so that it is built once and after the first render.
+ */
 export function useLocalFoodIndex(customFoods: readonly SavedFood[]): LocalFoodIndex {
   const { database } = useServices();
-  const { data: cachedFoods } = useQuery({
+  const { data: cachedFoods, isPending } = useQuery({
     queryKey: CACHED_FOODS_KEY,
     queryFn: () =>
       database.runTransaction((connection) => readSavedFoodsBySource(connection, 'provider')),
@@ -45,8 +48,8 @@ export function useLocalFoodIndex(customFoods: readonly SavedFood[]): LocalFoodI
     gcTime: 0,
   });
   return useMemo(
-    () => createLocalFoodIndex([...customFoods, ...(cachedFoods ?? [])]),
-    [customFoods, cachedFoods],
+    () => (isPending ? [] : createLocalFoodIndex([...customFoods, ...(cachedFoods ?? [])])),
+    [customFoods, cachedFoods, isPending],
   );
 }
 

@@ -5,7 +5,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { FoodTargetLoader, type FoodTargetProps } from '@/components/foodSearch/FoodTargetLoader';
 import { dismissWithFoodSearch, type CustomFoodParams } from '@/components/foodSearch/navigation';
@@ -13,15 +12,14 @@ import { useFoodPicker } from '@/components/foodSearch/useFoodPicker';
 import {
   Banner,
   Button,
+  ButtonRow,
   IconButton,
-  Row,
   Screen,
   showToast,
   showUndoToast,
   StackHeader,
   useDiscardGuard,
 } from '@/components/ui';
-import { SPACING } from '@/constants/layout';
 import { useFormatter } from '@/i18n/useFormatter';
 import {
   useDeleteCustomFood,
@@ -111,23 +109,21 @@ function CustomFoodForm({ target, library }: FoodTargetProps): ReactNode {
         />
       }
       footer={
-        <Row gap={SPACING.cardGap} wrap>
+        <ButtonRow>
           <Button
             variant={editedFood ? 'primary' : 'secondary'}
             label={t('common.save')}
             disabled={isPending}
             onPress={() => submitForm(returnToSearch)}
-            style={styles.button}
           />
           {!editedFood && (
             <Button
               label={t('customFoods.saveAndUse')}
               disabled={isPending}
               onPress={() => submitForm(pickFood)}
-              style={styles.button}
             />
           )}
-        </Row>
+        </ButtonRow>
       }
     >
       {editedFood && <Banner message={t('customFoods.historyNote')} />}
@@ -145,7 +141,3 @@ function CustomFoodForm({ target, library }: FoodTargetProps): ReactNode {
 export function CustomFoodScreen(): ReactNode {
   return <FoodTargetLoader>{(props) => <CustomFoodForm {...props} />}</FoodTargetLoader>;
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
-});

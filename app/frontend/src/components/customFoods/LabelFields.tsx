@@ -4,20 +4,12 @@ import {
   MAX_LABEL_TEXT_LENGTH,
   type FoodLabelErrorCode,
 } from '@macrocycle/core';
-import { Children, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, type RefCallBack } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Column,
-  Field,
-  NumberField,
-  Row,
-  Section,
-  SegmentedControl,
-  TextField,
-  useTheme,
-} from '@/components/ui';
+import { FieldRow } from '@/components/profile/FieldRow';
+import { Column, Field, NumberField, Section, SegmentedControl, TextField } from '@/components/ui';
 import { SPACING } from '@/constants/layout';
 import { useFormatter } from '@/i18n/useFormatter';
 
@@ -57,19 +49,6 @@ function useInputProps(
   };
 }
 
-/** Two fields side by side, or stacked with large text. */
-function FieldPair({ children }: { children: ReactNode }): ReactNode {
-  const { isLargeText } = useTheme();
-  if (isLargeText) return children;
-  return (
-    <Row gap={SPACING.cardGap} align="flex-start">
-      {Children.map(children, (field) => (
-        <Column fill>{field}</Column>
-      ))}
-    </Row>
-  );
-}
-
 function BasisFields({ control }: { control: LabelFormControl }): ReactNode {
   const { t } = useTranslation();
   const rules = { deps: CONFLICT_FIELD_NAMES };
@@ -88,7 +67,7 @@ function BasisFields({ control }: { control: LabelFormControl }): ReactNode {
         value={basis.value}
         onChange={basis.onChange}
       />
-      <FieldPair>
+      <FieldRow>
         <NumberField
           label={t(`customFoods.servingGrams.${basis.value}`)}
           unit={unit}
@@ -105,7 +84,7 @@ function BasisFields({ control }: { control: LabelFormControl }): ReactNode {
             onChange={basisUnit.onChange}
           />
         </Field>
-      </FieldPair>
+      </FieldRow>
     </>
   );
 }
@@ -131,19 +110,19 @@ export function LabelFields({ control, children }: LabelFieldsProps): ReactNode 
       <Section title={t('customFoods.label')}>
         <Column gap={SPACING.cardGap}>
           <BasisFields control={control} />
-          <FieldPair>
+          <FieldRow>
             <NumberField label={t('customFoods.kcal')} unit={t('units.kcal')} {...kcal} />
             <NumberField label={t('nutrition.macro.protein')} unit={t('units.g')} {...protein} />
-          </FieldPair>
-          <FieldPair>
+          </FieldRow>
+          <FieldRow>
             <NumberField label={t('nutrition.macro.carb')} unit={t('units.g')} {...carb} />
             <NumberField label={t('nutrition.macro.fat')} unit={t('units.g')} {...fat} />
-          </FieldPair>
+          </FieldRow>
           {children}
         </Column>
       </Section>
       <Section title={t('customFoods.optional')}>
-        <FieldPair>
+        <FieldRow>
           <TextField label={t('customFoods.brand')} autoCapitalize="words" {...brand} />
           <TextField
             label={t('customFoods.servingDescription')}
@@ -151,7 +130,7 @@ export function LabelFields({ control, children }: LabelFieldsProps): ReactNode 
             autoCapitalize="none"
             {...servingDescription}
           />
-        </FieldPair>
+        </FieldRow>
       </Section>
     </>
   );

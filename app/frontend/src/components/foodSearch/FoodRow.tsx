@@ -7,26 +7,28 @@ import {
   type FoodPreview,
   type MealSlot,
 } from '@macrocycle/core';
-import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FoodAmount, FoodIcon, MacroLine } from '@/components/nutrition';
+import { DetailsCaption, FoodAmount, FoodIcon, MacroLine } from '@/components/nutrition';
 import { Column, Icon, Row, Text, useTheme } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 import { usePortionFormatter } from '@/i18n/usePortionFormatter';
 import { useActivePlan } from '@/queries/activePlan';
 
-/** The name, with a star after its last word if `food` is a staple. */
-function FoodName({ food: { name, staple } }: { food: Food }): ReactNode {
+/** The name of a staple with a star after its last word, or the name and brand of another food. */
+function FoodTitle({ food: { name, brand, staple } }: { food: Food }): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   if (!staple) {
     return (
-      <Text variant="bodyStrong" numberOfLines={isLargeText ? undefined : 3}>
-        {name}
-      </Text>
+      <Column>
+        <Text variant="bodyStrong" numberOfLines={isLargeText ? undefined : 3}>
+          {name}
+        </Text>
+        <DetailsCaption details={[brand]} />
+      </Column>
     );
   }
   return (
@@ -37,26 +39,20 @@ function FoodName({ food: { name, staple } }: { food: Food }): ReactNode {
   );
 }
 
-/** The brand, state and serving, such as "cooked · 3 oz (85 g)". */
+/** The state and serving, such as "cooked · 3 oz (85 g)". */
 function ServingCaption({ food }: { food: Food }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = usePortionFormatter();
-  const { brand, preparationState, serving, basisUnit } = food;
+  const { preparationState, serving, basisUnit } = food;
   const amount = serving ? formatAmount({ grams: serving.grams, basisUnit }) : '';
-  const parts = compact([
-    brand,
+  const details = [
     preparationState && t(`nutrition.preparationState.${preparationState}`),
     serving?.description
       ? t('foodSearch.serving', { description: serving.description, amount })
       : amount,
     basisUnit === 'ml' && t('foodSearch.per100ml'),
-  ]);
-  if (parts.length === 0) return null;
-  return (
-    <Text variant="caption" color="textMuted">
-      {parts.join(t('common.separator'))}
-    </Text>
-  );
+  ];
+  return <DetailsCaption details={details} />;
 }
 
 /** The macro that the food would leave over or short of the meal's target. */
@@ -67,7 +63,7 @@ function FitNote({ preview: { food, excess, shortfallG } }: { preview: FoodPrevi
   if (grams === null) return null;
   return (
     <Text variant="captionStrong" color={excess?.macro ?? 'textMuted'}>
-      {t(excess ? 'foodSearch.excess' : 'foodSearch.shortfall', {
+      {t(excess ? 'nutrition.gap.over' : 'nutrition.gap.short', {
         grams: formatNumber(grams),
         macro: t(`nutrition.macroInSentence.${excess?.macro ?? food.group}`),
       })}
@@ -115,14 +111,14 @@ export function FoodRow({ food, slot }: FoodRowProps): ReactNode {
     <Row gap={12} align="flex-start">
       <FoodIcon foodId={food.id} group={food.group} />
       <Column fill gap={2}>
-        <Row align="flex-start">
+        {/* Catalog names are long, so they take the full width above the amount. */}
+        {!food.staple && <FoodTitle food={food} />}
+        <Row>
           <Column fill>
-            <FoodName food={food} />
+            {food.staple && <FoodTitle food={food} />}
             <ServingCaption food={food} />
           </Column>
-          <Column justify="center" style={styles.amount}>
-            <FoodAmount grams={grams} basisUnit={food.basisUnit} />
-          </Column>
+          <FoodAmount grams={grams} basisUnit={food.basisUnit} />
         </Row>
         <Row wrap justify="space-between" style={styles.notes}>
           <MacroLine macros={food.per100g} />
@@ -135,7 +131,6 @@ export function FoodRow({ food, slot }: FoodRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  amount: { minHeight: 38 },
   notes: { rowGap: 0 },
   warning: { marginTop: 2 },
 });

@@ -19,10 +19,15 @@ export function Suggestions({ filters, ...listProps }: SuggestionsProps): ReactN
   const { t } = useTranslation();
   const { foodPreferences } = useActivePlan().profile;
   const { preferredFoodIds } = useSettings();
-  // A food marked favorite in this list keeps its row, so that nothing moves under the finger.
-  const [initialFavorites] = useState(library.favorites);
+  const { favorites, recents, customFoods } = library;
+  // A food that is picked or marked favorite in this list stays in its section until the next visit.
+  const [initialLibrary] = useState(library);
   const sections = listSuggestions(
-    { ...library, favorites: intersectionBy(library.favorites, initialFavorites, 'id') },
+    {
+      favorites: intersectionBy(favorites, initialLibrary.favorites, 'id'),
+      recents: intersectionBy(recents, initialLibrary.recents, 'id'),
+      customFoods,
+    },
     { ...filters, slot: target.slot, foodPreferences, preferredFoodIds },
   );
   const emptyState = (

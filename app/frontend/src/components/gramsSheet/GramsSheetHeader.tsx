@@ -4,12 +4,11 @@ import {
   preparationStateSchema,
   type FoodEntry,
 } from '@macrocycle/core';
-import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EntryIcon, PortionCaption } from '@/components/nutrition';
+import { DetailsCaption, FoodIcon, PortionCaption } from '@/components/nutrition';
 import { Column, Row, SegmentedControl, Text, useTheme } from '@/components/ui';
 import { usePortionFormatter } from '@/i18n/usePortionFormatter';
 
@@ -18,20 +17,15 @@ function ServingCaption({ entry }: { entry: FoodEntry }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatServings } = usePortionFormatter();
   const { brand, serving, grams, basisUnit } = entry;
-  const parts = compact([
+  const details = [
     brand,
     serving &&
       t('gramsSheet.servingsOfSize', {
         servings: formatServings(grams / serving.grams),
         size: serving.description ?? formatAmount({ grams: serving.grams, basisUnit }),
       }),
-  ]);
-  if (parts.length === 0) return null;
-  return (
-    <Text variant="caption" color="textMuted">
-      {parts.join(t('common.separator'))}
-    </Text>
-  );
+  ];
+  return <DetailsCaption details={details} />;
 }
 
 interface GramsSheetHeaderProps {
@@ -48,7 +42,7 @@ export function GramsSheetHeader({ entry, onSwitchState }: GramsSheetHeaderProps
     .map((state) => ({ value: state, label: t(`gramsSheet.state.${state}`) }));
   return (
     <Row gap={12} wrap>
-      <EntryIcon entry={entry} />
+      <FoodIcon foodId={entry.foodId} group={entry.group} />
       <Column fill style={styles.name}>
         <Text role="heading" variant="heading" numberOfLines={2}>
           {entry.name}

@@ -3,12 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { DayTypeBars } from '@/components/nutrition';
+import { DayTypeBars, GapBadge } from '@/components/nutrition';
 import { CheckCircle, Column, Row, Text, Touchable } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 import { usePortionFormatter } from '@/i18n/usePortionFormatter';
-
-import { GapBadge } from './GapBadge';
 
 interface CopyDayRowProps {
   /** The destination meal as it would be after the copy. */

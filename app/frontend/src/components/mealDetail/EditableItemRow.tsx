@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EntryIcon, FoodAmount, MacroLine, PortionCaption } from '@/components/nutrition';
+import { FoodAmount, FoodIcon, MacroLine, PortionCaption } from '@/components/nutrition';
 import { Column, MenuButton, Row, Text, Touchable, useTheme } from '@/components/ui';
 import { RADIUS } from '@/constants/layout';
 import { usePortionFormatter } from '@/i18n/usePortionFormatter';
@@ -61,7 +61,7 @@ export function EditableItemRow({
         style={!isLargeText && styles.fill}
       >
         <Row gap={12}>
-          <EntryIcon entry={item} />
+          <FoodIcon foodId={item.foodId} group={item.group} />
           <Column fill gap={1}>
             <ItemStatus item={item} />
             <Text variant="bodyStrong" numberOfLines={2}>

@@ -203,6 +203,13 @@ test('a meal of a future day cannot be marked eaten', async () => {
   expect(screen.queryByRole('button', { name: 'Mark meal eaten' })).toBeNull();
 });
 
+test('a meal after midnight shows its calendar day', async () => {
+  const profile = { wakeTime: '15:00', sleepTime: '07:00' };
+  await renderApp({ url: `/meal/${MONDAY}-3`, scenario: { ...FIRST_DAY, profile } });
+
+  expect(screen.getByText('Tuesday · 02:00')).toBeOnTheScreen();
+});
+
 test.each(['lunch', `${MONDAY}-9`])('the unknown id %s leads back to Meals', async (mealId) => {
   await renderApp({ url: `/meal/${mealId}` });
 

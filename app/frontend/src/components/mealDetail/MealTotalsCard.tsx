@@ -2,13 +2,10 @@ import { calculateMealGap, FOOD_GROUPS, type Meal } from '@macrocycle/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TrainingLabel } from '@/components/meals/TrainingLabel';
-import { MacroBar } from '@/components/nutrition';
+import { GapBadge, MacroBar, TrainingLabel } from '@/components/nutrition';
 import { Card, Column, Figure, Row } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 import { usePortionFormatter } from '@/i18n/usePortionFormatter';
-
-import { GapBadge } from './GapBadge';
 
 interface MealTotalsCardProps {
   meal: Meal;

@@ -11,7 +11,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { MacroLine, TimeFigure } from '@/components/nutrition';
+import { GapNote, MacroLine, TimeFigure, TrainingLabel } from '@/components/nutrition';
 import {
   Badge,
   Button,
@@ -26,9 +26,7 @@ import {
 } from '@/components/ui';
 import { useSetItemsEaten } from '@/queries/plan';
 
-import { GapNote } from './GapNote';
 import { MealItemRow } from './MealItemRow';
-import { TrainingLabel } from './TrainingLabel';
 import { useEatMeal } from './useEatMeal';
 
 interface MealCardProps {

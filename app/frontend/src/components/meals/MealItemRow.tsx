@@ -2,11 +2,9 @@ import type { MealItem } from '@macrocycle/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FoodAmount } from '@/components/nutrition';
+import { FoodAmount, FoodName } from '@/components/nutrition';
 import { CheckCircle, Column, Row, Touchable } from '@/components/ui';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
-
-import { FoodName } from './FoodName';
 
 interface MealItemRowProps {
   item: MealItem;

@@ -1,9 +1,8 @@
 import { toHouseholdMeasure, type FoodEntry } from '@macrocycle/core';
-import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '@/components/ui';
+import { DetailsCaption } from './DetailsCaption';
 
 const QUARTER_GLYPHS = ['', '¼', '½', '¾'];
 
@@ -20,7 +19,7 @@ interface PortionCaptionProps {
 export function PortionCaption({ entry }: PortionCaptionProps): ReactNode {
   const { t } = useTranslation();
   const measure = toHouseholdMeasure(entry.foodId, entry.grams);
-  const parts = compact([
+  const details = [
     entry.brand,
     entry.preparationState && t(`nutrition.preparationState.${entry.preparationState}`),
     measure &&
@@ -28,11 +27,6 @@ export function PortionCaption({ entry }: PortionCaptionProps): ReactNode {
         quantity: formatQuarters(measure.quantity),
         unit: measure.unit,
       }),
-  ]);
-  if (parts.length === 0) return null;
-  return (
-    <Text variant="caption" color="textMuted">
-      {parts.join(t('common.separator'))}
-    </Text>
-  );
+  ];
+  return <DetailsCaption details={details} />;
 }

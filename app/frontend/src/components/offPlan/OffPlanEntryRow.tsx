@@ -8,8 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FoodName } from '@/components/meals/FoodName';
-import { FoodAmount, MacroLine } from '@/components/nutrition';
+import { FoodAmount, FoodName, MacroLine } from '@/components/nutrition';
 import { Column, Figure, IconButton, Row, Text, Touchable, useTheme } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 

@@ -1,10 +1,15 @@
-import type { MealFit, RebalanceOffer } from '@macrocycle/core';
+import {
+  calculateMacroKcal,
+  isQuickAddEntry,
+  type FoodEntry,
+  type MealFit,
+  type RebalanceOffer,
+} from '@macrocycle/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FoodName } from '@/components/meals/FoodName';
-import { GapNote } from '@/components/meals/GapNote';
+import { FoodName, GapNote } from '@/components/nutrition';
 import {
   Badge,
   Banner,
@@ -50,7 +55,11 @@ function FigureChange({ previousValue, value, unit, size }: FigureChangeProps): 
   );
 }
 
-function DayResultCard({ offer: { before, after } }: { offer: RebalanceOffer }): ReactNode {
+function isCaloriesOnly(entry: FoodEntry): boolean {
+  return isQuickAddEntry(entry) && calculateMacroKcal(entry.per100g) === 0;
+}
+
+function DayResultCard({ offer: { day, before, after } }: { offer: RebalanceOffer }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const { kcalStatus, gapKcal } = after;
@@ -71,7 +80,8 @@ function DayResultCard({ offer: { before, after } }: { offer: RebalanceOffer }):
           label={t(`offPlan.rebalance.result.${kcalStatus}`, { kcal: formatNumber(gapKcal) })}
         />
       </Row>
-      <GapNote macros={after.macros} />
+      {/* With a calories-only entry, the day's macros are unknown. */}
+      {!day.offPlanEntries.some(isCaloriesOnly) && <GapNote macros={after.macros} />}
       <Text variant="caption" color="textMuted">
         {t(`offPlan.rebalance.explanation.${kcalStatus}`)}
       </Text>

@@ -128,12 +128,13 @@ describe('a rebalance', () => {
     expect(screen.queryByText(REBALANCE_TITLE)).toBeNull();
   });
 
-  test('previews the excess that it cannot offset', async () => {
+  test('of a calories-only entry previews the remaining excess in calories only', async () => {
     await renderWithQuickAdd(2000);
 
     await pressButton(REBALANCE_TITLE);
 
     expect(screen.getByText(/^Still 1,\d{3} kcal over$/)).toBeOnTheScreen();
+    expect(screen.queryByText(/g carbs short/)).toBeNull();
   });
 
   test('is reverted by Undo', async () => {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FoodName } from '@/components/meals/FoodName';
+import { FoodName } from '@/components/nutrition';
 import { CheckCircle, Column, Figure, Text, Touchable, useTheme } from '@/components/ui';
 
 import { useShoppingAmounts } from './useShoppingAmounts';

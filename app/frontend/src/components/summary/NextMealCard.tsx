@@ -12,10 +12,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { GapNote } from '@/components/meals/GapNote';
-import { TrainingLabel } from '@/components/meals/TrainingLabel';
 import { useEatMeal } from '@/components/meals/useEatMeal';
-import { FoodAmount, FoodIcon, PortionCaption, TimeFigure } from '@/components/nutrition';
+import {
+  FoodAmount,
+  FoodIcon,
+  GapNote,
+  PortionCaption,
+  TimeFigure,
+  TrainingLabel,
+} from '@/components/nutrition';
 import {
   Badge,
   Button,

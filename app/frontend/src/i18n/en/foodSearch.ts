@@ -25,8 +25,6 @@ export const foodSearch = {
   stapleName: '{{name}}, staple',
   serving: '{{description}} ({{amount}})',
   per100ml: 'per 100\u00a0ml',
-  excess: '{{grams}} g {{macro}} over',
-  shortfall: '{{grams}} g {{macro}} short',
   warning: {
     excluded: 'Excluded in your preferences',
     unverified: 'Ingredients unknown: check the label',

@@ -7,7 +7,6 @@ export const meals = {
   skipped: 'Skipped',
   emptyMeal: 'No foods in this meal.',
   addFood: 'Add food',
-  gap: { short: '{{grams}} g {{macro}} short', over: '{{grams}} g {{macro}} over' },
   undoConflict: "Your plan has changed since, so that can't be undone.",
   dayTotal: 'You ate',
   kcalTarget: '/ {{target}} kcal',

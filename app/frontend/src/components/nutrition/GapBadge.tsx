@@ -17,7 +17,7 @@ export function GapBadge({ gap }: { gap: TargetGap }): ReactNode {
     <Badge
       color="accentText"
       icon={status === 'over' ? 'arrow-up' : 'arrow-down'}
-      label={t(`meals.gap.${status}`, {
+      label={t(`nutrition.gap.${status}`, {
         grams: formatNumber(gapG),
         macro: t(`nutrition.macroInSentence.${gap.furthestMacro}`),
       })}

@@ -17,7 +17,7 @@ export function GapNote({ macros, style }: GapNoteProps): ReactNode {
   const phrases = FOOD_GROUPS.flatMap((macro) => {
     const { status, gapG } = macros[macro];
     if (status === 'onTarget' || gapG <= MACRO_TOLERANCE_G) return [];
-    return t(`meals.gap.${status}`, {
+    return t(`nutrition.gap.${status}`, {
       grams: formatNumber(gapG),
       macro: t(`nutrition.macroInSentence.${macro}`),
     });
