@@ -1,7 +1,23 @@
+import { createCatalogFood } from '@macrocycle/core/src/testing/createCatalogFood';
+
 import { expect, FIRST_DAY, test } from '../support/fixtures';
 import { openNextMeal, openOffPlanSearch } from '../support/foodSearch';
 
 const CATALOG_URL = '**/foods?*';
+
+const LONG_NAMED_FOODS = [
+  createCatalogFood({
+    name: 'Double Rich Chocolate Flavored 100% Whey Protein Powder Drink Mix',
+    brand: 'Iron Peak Performance Nutrition',
+    serving: { description: '1 rounded scoop', grams: 31 },
+  }),
+  createCatalogFood({
+    id: 'f2',
+    name: 'Whey Bar',
+    per100g: { kcal: 390, protein: 36, carb: 30, fat: 14 },
+    serving: null,
+  }),
+];
 
 test('Food Search for a swap', async ({ page, openApp, captureScreen }) => {
   await openApp();
@@ -20,6 +36,12 @@ test('Food Search for a swap', async ({ page, openApp, captureScreen }) => {
 
   await page.getByRole('searchbox').fill('s');
   await captureScreen('food-search-local-matches');
+
+  await page.route(CATALOG_URL, (route) => route.fulfill({ json: LONG_NAMED_FOODS }));
+  await page.getByRole('searchbox').fill('whey');
+  await page.getByText(/^Double Rich/).scrollIntoViewIfNeeded();
+  await captureScreen('food-search-long-names');
+  await page.unroute(CATALOG_URL);
 
   await page.getByRole('searchbox').fill('banana');
   await expect(page.getByText('No match for “banana”')).toBeVisible();
@@ -46,6 +68,10 @@ test('Food Search off plan with an exclusion', async ({ page, openApp, captureSc
   await page.getByRole('searchbox').fill('peanut butter');
   await page.getByText('Creamy Peanut Butter').scrollIntoViewIfNeeded();
   await captureScreen('food-search-warnings');
+
+  await page.getByRole('searchbox').fill('Thai curry');
+  await page.getByRole('button', { name: 'Quick add its calories' }).scrollIntoViewIfNeeded();
+  await captureScreen('food-search-quick-add');
 });
 
 test('Food Search without the catalog', async ({ page, context, openApp, captureScreen }) => {

@@ -12,12 +12,7 @@ import { useMealUndoToast } from '@/queries/undo';
 
 import { RebalanceSheet } from './RebalanceSheet';
 
-interface OfferCardProps {
-  day: PlanDay;
-  offer: RebalanceOffer;
-}
-
-function OfferCard({ day, offer }: OfferCardProps): ReactNode {
+function OfferCard({ offer }: { offer: RebalanceOffer }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const { isLargeText } = useTheme();
@@ -70,7 +65,7 @@ function OfferCard({ day, offer }: OfferCardProps): ReactNode {
 export function RebalancePrompt({ day }: { day: PlanDay }): ReactNode {
   const { profile } = useActivePlan();
   const offer = findRebalanceOffer(day, profile, useCurrentTime());
-  return offer && <OfferCard day={day} offer={offer} />;
+  return offer && <OfferCard offer={offer} />;
 }
 
 const styles = StyleSheet.create({

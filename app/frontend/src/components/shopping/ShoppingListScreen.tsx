@@ -1,6 +1,6 @@
 import { localDateSchema } from '@macrocycle/core';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWeekChoice } from '@/components/meals/useWeekChoice';
