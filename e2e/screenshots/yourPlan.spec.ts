@@ -104,12 +104,16 @@ test('Your plan for the health goal with a safety limit', async ({
   await captureScreen('plan-health');
 });
 
-test('Your plan after a weigh-in below BMI 18.5', async ({ page, openApp, captureScreen }) => {
-  await openApp({ scenario: { ...FIRST_DAY, profile: { startWeightKg: 60.5 } } });
-  await page.getByRole('button', { name: /Log today's weight/ }).click();
-  await page.getByRole('textbox', { name: 'Weight' }).fill('59.5');
+test('Your plan after its weigh-in is corrected', async ({ page, openApp, captureScreen }) => {
+  await openApp({
+    path: '/weight-history',
+    scenario: { ...FIRST_DAY, elapsedDayCount: 8, weeklyLossKg: 3 },
+  });
+  await page.getByRole('button', { name: /^Sun, Mar 7/ }).click();
+  await page.getByRole('textbox', { name: 'Weight' }).fill('80');
   await page.getByRole('button', { name: 'Save' }).click();
   await waitForToastTimeout(page);
+  await page.getByRole('button', { name: 'Back' }).click();
   await openPlan(page);
   await captureScreen('plan-outdated-week');
 });

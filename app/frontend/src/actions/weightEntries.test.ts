@@ -1,4 +1,4 @@
-import { addDays, toInstant } from '@macrocycle/core';
+import { addDays, startDietBreak, toInstant } from '@macrocycle/core';
 
 import type { Database } from '@/db/database';
 import { readInsightsFrom } from '@/db/insights';
@@ -8,6 +8,7 @@ import { createTestDatabase, DEFAULT_NOW, FIRST_DAY, MONDAY } from '@/testing/te
 
 import { runAction } from './action';
 import { ensureCurrentWeek } from './planGeneration';
+import { editProfile } from './profile';
 import {
   deleteWeightEntry,
   saveWeightEntry,
@@ -197,5 +198,47 @@ describe('the plan', () => {
     await saveWeight(database, { date: NEXT_DATE, weightKg: 78 }, toInstant(NEXT_DATE, '06:10'));
 
     expect(await readProteinG(database, NEXT_DATE)).toBe(176);
+  });
+});
+
+describe('a weigh-in below BMI 18.5', () => {
+  const UNDERWEIGHT_ENTRY = { date: MONDAY, weightKg: 59 };
+  const MAINTENANCE_KCAL = 2434;
+
+  async function readMediumDayKcal(database: Database) {
+    const wednesday = addDays(MONDAY, 2);
+    return (await database.runTransaction((connection) => readPlanDay(connection, wednesday))).kcal;
+  }
+
+  test('sets the rest of the week to maintenance', async () => {
+    const database = await createTestDatabase();
+
+    await saveWeight(database, UNDERWEIGHT_ENTRY);
+
+    expect(await readMediumDayKcal(database)).toBe(MAINTENANCE_KCAL);
+  });
+
+  test('during a diet break, sets the days after the break to maintenance', async () => {
+    const database = await createTestDatabase();
+    const breakStartDate = addDays(MONDAY, -6);
+    await runAction(
+      database,
+      editProfile,
+      (profile) => startDietBreak(profile, breakStartDate),
+      DEFAULT_NOW,
+    );
+
+    await saveWeight(database, UNDERWEIGHT_ENTRY);
+
+    expect(await readMediumDayKcal(database)).toBe(MAINTENANCE_KCAL);
+  });
+
+  test('restores the deficit when it is undone', async () => {
+    const database = await createTestDatabase();
+    const change = await saveWeight(database, UNDERWEIGHT_ENTRY);
+
+    await runAction(database, undoWeightChange, change, DEFAULT_NOW);
+
+    expect(await readMediumDayKcal(database)).toBe(2269);
   });
 });

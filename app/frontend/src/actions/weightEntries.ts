@@ -1,6 +1,7 @@
 import {
   addDays,
   ADHERENCE_DAY_COUNT,
+  calculateEnergyPlan,
   evaluateInsights,
   getMaxWeightDate,
   isWeightOutdated,
@@ -19,7 +20,7 @@ import {
   writeWeightEntries,
 } from '@/db/weightEntries';
 
-import { getActivePlan, type ActionContext } from './action';
+import { getActivePlan, type ActionContext, type ActivePlan } from './action';
 import { regeneratePlan } from './planGeneration';
 
 export interface WeightInput extends Omit<WeightEntry, 'id'> {
@@ -36,9 +37,15 @@ export interface WeightChange {
   isPlanUpdated: boolean;
 }
 
+function isUnderweight({ profile, weightKg, today }: ActivePlan): boolean {
+  const { safetyLimits } = calculateEnergyPlan({ profile, weightKg, date: today });
+  return safetyLimits.includes('underweight');
+}
+
 /**
- * Replaces the entries of `dates` with `entries`. The plan normally takes a new weight on Monday.
- * If no other weight is recent, as after an absence, it takes the change at once.
+ * Replaces the entries of `dates` with `entries`. A new weight normally applies from Monday. The
+ * plan is regenerated at once if no other weight is recent, as after an absence, or if the weight
+ * crosses the `underweight` safety limit.
  */
 async function replaceEntries(
   context: ActionContext,
@@ -46,14 +53,17 @@ async function replaceEntries(
   entries: WeightEntry[],
 ): Promise<Pick<WeightChange, 'previousEntries' | 'isPlanUpdated'>> {
   const { connection } = context;
-  const { weightKg: previousWeightKg } = await getActivePlan(context);
+  const previousPlan = await getActivePlan(context);
   const previousEntries = await deleteWeightEntries(connection, dates);
   const otherEntries = await readLatestWeightEntries(connection, 1);
   await writeWeightEntries(connection, entries);
 
-  const { profile, today, weightKg } = await getActivePlan(context);
+  const nextPlan = await getActivePlan(context);
+  const replacesOutdatedWeight =
+    nextPlan.weightKg !== previousPlan.weightKg &&
+    isWeightOutdated(nextPlan.profile, otherEntries, nextPlan.today);
   const isPlanUpdated =
-    weightKg !== previousWeightKg && isWeightOutdated(profile, otherEntries, today);
+    replacesOutdatedWeight || isUnderweight(nextPlan) !== isUnderweight(previousPlan);
   if (isPlanUpdated) await regeneratePlan(context);
   return { previousEntries, isPlanUpdated };
 }

@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { runAction } from '@/actions/action';
+import { regeneratePlan } from '@/actions/planGeneration';
 import { logWeight } from '@/actions/weightEntries';
 import {
   advanceTime,
@@ -13,20 +14,21 @@ import {
 } from '@/testing';
 import { UNREACHABLE_TARGET } from '@/testing/planScenarios';
 
-async function openPlanAfterWeighIn(weightKg: number) {
-  const services = await renderApp();
-  await runAction(services.database, logWeight, { date: MONDAY, weightKg });
-  await restartApp(services, { url: '/plan' });
-}
-
 test("explains that a later weigh-in has not changed this week's targets", async () => {
-  await openPlanAfterWeighIn(83);
+  const services = await renderApp();
+  await runAction(services.database, logWeight, { date: MONDAY, weightKg: 83 });
+
+  await restartApp(services, { url: '/plan' });
 
   expect(screen.getByText(/planned at 85\.0\skg.*now 83\.0\skg/)).toBeOnTheScreen();
 });
 
-test('updates the week on request after a weigh-in below BMI 18.5', async () => {
-  await openPlanAfterWeighIn(59);
+test('updates the week on request after its weigh-in is corrected', async () => {
+  const services = await renderApp();
+  await runAction(services.database, logWeight, { date: MONDAY, weightKg: 93 });
+  await runAction(services.database, regeneratePlan, undefined);
+  await runAction(services.database, logWeight, { date: MONDAY, weightKg: 83 });
+  await restartApp(services, { url: '/plan' });
 
   await pressButton("Update this week's meals");
 
