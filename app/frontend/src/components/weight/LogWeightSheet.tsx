@@ -1,10 +1,10 @@
-import { getMaxWeightDate, parseWeightInput, type WeightEntry } from '@macrocycle/core';
-import { type ReactNode } from 'react';
+import { getMaxWeightDate, type WeightEntry } from '@macrocycle/core';
+import type { ReactNode } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { WeightInput } from '@/actions/weightEntries';
-import { Button, Column, DateField, NumberField, Sheet } from '@/components/ui';
+import { Button, Column, DateField, Sheet } from '@/components/ui';
 import { useWeightFormatter } from '@/i18n/useWeightFormatter';
 import { useActivePlan } from '@/queries/activePlan';
 import { useCurrentTime } from '@/queries/currentTime';
@@ -12,6 +12,7 @@ import { useDeleteWeightEntry, useSaveWeightEntry, useWeightEntry } from '@/quer
 
 import { useWeightChangeToast } from './useWeightChangeToast';
 import { useWeightForm } from './useWeightForm';
+import { WeightField } from './WeightField';
 
 interface LogWeightSheetProps {
   /** The entry to edit or delete. Omitted for a new one. */
@@ -23,14 +24,13 @@ export function LogWeightSheet({ entry, onClose }: LogWeightSheetProps): ReactNo
   const { t } = useTranslation();
   const { profile, today } = useActivePlan();
   const now = useCurrentTime();
-  const { formatWeight, weightUnit } = useWeightFormatter(profile.units);
+  const { formatWeight } = useWeightFormatter(profile.units);
   const saveMutation = useSaveWeightEntry();
   const deleteMutation = useDeleteWeightEntry();
   const showChangeToast = useWeightChangeToast();
 
   const { control, handleSubmit } = useWeightForm(entry);
   const { isDirty } = useFormState({ control });
-  const weight = useController({ control, name: 'weight' });
   const date = useController({ control, name: 'date' });
   const { data: entryOnDate } = useWeightEntry(date.field.value);
   const isPending = saveMutation.isPending || deleteMutation.isPending;
@@ -60,15 +60,7 @@ export function LogWeightSheet({ entry, onClose }: LogWeightSheetProps): ReactNo
       discardRequest={isDirty ? t('weight.sheet.discard', { returnObjects: true }) : null}
       onClose={onClose}
     >
-      <NumberField
-        label={t('weight.sheet.weight')}
-        hint={entry ? undefined : t('weight.sheet.weightHint')}
-        error={weight.fieldState.error?.message}
-        unit={weightUnit}
-        size={36}
-        value={weight.field.value.text}
-        onChangeText={(text) => weight.field.onChange(parseWeightInput(text, profile.units))}
-      />
+      <WeightField control={control} isNewEntry={!entry} />
       <DateField
         label={t('weight.sheet.date')}
         hint={replacementHint}

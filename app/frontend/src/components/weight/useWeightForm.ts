@@ -22,10 +22,10 @@ interface WeightFormValues {
   weight: MeasurementInput;
 }
 
+export type WeightForm = UseFormReturn<WeightFormValues, unknown, WeightInput>;
+
 /** Returns a form that starts with `entry`, or else with today and the current weight. */
-export function useWeightForm(
-  entry?: WeightEntry,
-): UseFormReturn<WeightFormValues, unknown, WeightInput> {
+export function useWeightForm(entry?: WeightEntry): WeightForm {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const { profile, today, weightKg } = useActivePlan();
