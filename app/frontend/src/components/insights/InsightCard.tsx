@@ -10,7 +10,7 @@ const TILES: Record<InsightMessageKey, { icon: IconName; color: ColorName }> = {
   tooFast: { icon: 'speedometer-outline', color: 'danger' },
   tooSlow: { icon: 'hourglass-outline', color: 'accentText' },
   lowAdherence: { icon: 'restaurant-outline', color: 'accentText' },
-  onPace: { icon: 'trending-down', color: 'success' },
+  safeRate: { icon: 'trending-down', color: 'success' },
   atMaintenance: { icon: 'checkmark', color: 'success' },
   steady: { icon: 'checkmark', color: 'success' },
   gaining: { icon: 'trending-up', color: 'accentText' },

@@ -31,7 +31,7 @@ function selectMessageKey(insight: Insight, direction: WeightDirection): Insight
   if (insight.kind === 'adherence_low') return 'lowAdherence';
   if (direction === 'gain') return 'gaining';
   if (insight.isAtMaintenance) return 'atMaintenance';
-  return direction === 'loss' ? 'onPace' : 'steady';
+  return direction === 'loss' ? 'safeRate' : 'steady';
 }
 
 /** Words the figures of `streak` in the user's units. */

@@ -32,8 +32,8 @@ export const insights = {
       title: 'Meals are slipping',
       text: "You logged {{adherence}}% of your planned foods over 7 days. Prepare the next day's meals the evening before.",
     },
-    onPace: {
-      title: 'Right on pace',
+    safeRate: {
+      title: 'A safe rate of loss',
       text: '{{rate}} is slow enough to hold on to muscle. Keep eating to plan.',
     },
     atMaintenance: {
