@@ -3,10 +3,11 @@ import range from 'lodash/range';
 
 import { CHAT_PAGE_SIZE, deleteChatMessages, readChatPage } from '@/db/chatMessages';
 import type { Database } from '@/db/database';
-import { createTestDatabase, DEFAULT_NOW } from '@/testing/testDatabase';
+import { createTestDatabase, DEFAULT_NOW, MONDAY } from '@/testing/testDatabase';
 
 import { runAction } from './action';
 import { markQuestionFailed, saveAnswer, saveQuestion } from './chat';
+import { logWeight } from './weightEntries';
 
 let database: Database;
 
@@ -72,6 +73,14 @@ test('the context describes a day whose week was not stored yet', async () => {
   const context = await askQuestion('1', toInstant('2027-04-05', '00:00'));
 
   expect(context).toContain('Today: 2027-04-05');
+});
+
+test("the context keeps the stored week's maintenance calories after a weigh-in", async () => {
+  await runAction(database, logWeight, { date: MONDAY, weightKg: 80 }, DEFAULT_NOW);
+
+  const context = await askQuestion('1');
+
+  expect(context).toContain('Targets calculated for: 85 kg\nMaintenance: 2837 kcal');
 });
 
 test('consecutive pages contain every message once', async () => {

@@ -1,10 +1,11 @@
 import { addDays, listDates, toInstant, type ProfileInput } from '@macrocycle/core';
 
 import { writeWeightEntries } from '@/db/weightEntries';
-import { createTestDatabase, FIRST_DAY, MONDAY } from '@/testing/testDatabase';
+import { createTestDatabase, DEFAULT_NOW, FIRST_DAY, MONDAY } from '@/testing/testDatabase';
 
 import { runAction } from './action';
-import { findGoalResult, getPlanOverview } from './planOverview';
+import { findGoalResult, findPlanBasis, getPlanOverview } from './planOverview';
+import { logWeight } from './weightEntries';
 
 const ENTRY_COUNT = 300;
 const NOW = toInstant(addDays(MONDAY, ENTRY_COUNT), '12:00');
@@ -35,4 +36,13 @@ test('the lean mass reads a weigh-in that is older than the latest entries', asy
   const { currentComposition } = await runAction(database, getPlanOverview, undefined, NOW);
 
   expect(currentComposition?.leanMassKg).toBe(72);
+});
+
+test("the plan basis keeps the stored week's targets after a weigh-in", async () => {
+  const database = await createTestDatabase();
+  await runAction(database, logWeight, { date: MONDAY, weightKg: 80 }, DEFAULT_NOW);
+
+  const basis = await runAction(database, findPlanBasis, undefined, DEFAULT_NOW);
+
+  expect(basis?.energyPlan.targetsByDayType.medium.kcal).toBe(2269);
 });

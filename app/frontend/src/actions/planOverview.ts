@@ -1,12 +1,15 @@
 import {
   addDays,
   calculateGoalResult,
+  calculatePlanBasis,
   calculatePlanOverview,
   getTargetDate,
   getWeekEndDate,
   getWeekStartDate,
   MAX_FINAL_ENTRY_DISTANCE_DAYS,
   type GoalResult,
+  type PlanBasis,
+  type PlanBasisInput,
   type PlanOverview,
   type PlanOverviewInput,
 } from '@macrocycle/core';
@@ -14,24 +17,37 @@ import unionBy from 'lodash/unionBy';
 
 import { readCheckInsFrom } from '@/db/checkIns';
 import { readPlanDays } from '@/db/plan';
-import { readLatestWeightEntries } from '@/db/weightEntries';
-import { readWeightPeriod } from '@/db/weightPeriods';
+import { readLatestWeightEntries, readWeightPeriod } from '@/db/weightEntries';
 
 import { findActivePlan, getActivePlan, type ActionContext } from './action';
 
-export async function readPlanOverviewInput(context: ActionContext): Promise<PlanOverviewInput> {
+export async function readPlanBasisInput(context: ActionContext): Promise<PlanBasisInput> {
   const { connection } = context;
   const { profile, today } = await getActivePlan(context);
-  // The weigh-in that determines the lean mass can be older than the latest entries.
-  const bodyFatEntries = profile.bodyFatDate
-    ? await readWeightPeriod(connection, profile.bodyFatDate)
-    : [];
   return {
     profile,
     today,
-    weightEntries: unionBy(await readLatestWeightEntries(connection), bodyFatEntries, 'date'),
-    checkIns: await readCheckInsFrom(connection, profile.dietStartDate),
+    weightEntries: await readLatestWeightEntries(connection),
     weekDays: await readPlanDays(connection, getWeekStartDate(today), getWeekEndDate(today)),
+  };
+}
+
+/** Returns null before onboarding. */
+export async function findPlanBasis(context: ActionContext): Promise<PlanBasis | null> {
+  const activePlan = await findActivePlan(context);
+  return activePlan && calculatePlanBasis(await readPlanBasisInput(context));
+}
+
+export async function readPlanOverviewInput(context: ActionContext): Promise<PlanOverviewInput> {
+  const { connection } = context;
+  const input = await readPlanBasisInput(context);
+  const { bodyFatDate, dietStartDate } = input.profile;
+  // The weigh-in that determines the lean mass can be older than the latest entries.
+  const bodyFatEntries = bodyFatDate ? await readWeightPeriod(connection, bodyFatDate) : [];
+  return {
+    ...input,
+    weightEntries: unionBy(input.weightEntries, bodyFatEntries, 'date'),
+    checkIns: await readCheckInsFrom(connection, dietStartDate),
   };
 }
 

@@ -23,6 +23,17 @@ export async function readWeightEntry(
   return entry ?? null;
 }
 
+/** Returns the entry that was current on `startDate`, and every later one up to `endDate`. */
+export function readWeightPeriod(
+  connection: SqlConnection,
+  startDate: LocalDate,
+  endDate = startDate,
+): Promise<WeightEntry[]> {
+  const clause = `WHERE date BETWEEN
+    coalesce((SELECT max(date) FROM weightEntries WHERE date <= ?), ?) AND ?`;
+  return readRows(connection, WEIGHT_ENTRIES, clause, [startDate, startDate, endDate]);
+}
+
 /** Deletes the entries of `dates` and returns them. */
 export function deleteWeightEntries(
   connection: SqlConnection,

@@ -2,11 +2,12 @@ import round from 'lodash/round';
 
 import { calculateAgeYears, toLocalTime, type LocalDate } from '../../calendar';
 import { findStaple, subtractMacros, sumNutrients, type Nutrients } from '../../foods';
+import { calculatePlanBasis } from '../../forecast';
 import { isMealPending, sumEatenNutrients } from '../../intake';
 import { toMacros, type FoodEntry, type Meal, type PlanDay } from '../../plan';
 import { convertFromKg, type Profile, type UnitSystem } from '../../profile';
 import { calculateDietTrend, getCurrentWeightKg, type WeightEntry } from '../../progress';
-import { calculateEnergyPlan, getTargetDate } from '../../targets';
+import { getTargetDate } from '../../targets';
 import { MAX_CONTEXT_LENGTH, MAX_MESSAGE_LENGTH } from './assistantRequest';
 import type { ChatMessage } from './chatMessage';
 
@@ -87,9 +88,15 @@ function listWeightFields({ profile, weightEntries }: AssistantContextInput): Fi
 }
 
 function listEnergyFields({ profile, today, weightEntries }: AssistantContextInput): Field[] {
-  const weightKg = getCurrentWeightKg(profile, weightEntries);
-  const plan = calculateEnergyPlan({ profile, weightKg, date: today.date });
+  const basis = calculatePlanBasis({
+    profile,
+    weightEntries,
+    today: today.date,
+    weekDays: [today],
+  });
+  const plan = basis.energyPlan;
   return [
+    ['Targets calculated for', formatWeight(basis.weightKg, profile.units)],
     ['Maintenance', `${round(plan.maintenanceKcal)} kcal`],
     ['Weekly deficit', plan.isDietBreak ? 'diet break' : `${round(plan.deficitShare * 100)}%`],
     ['Safety limits in force', plan.safetyLimits.join('; ')],

@@ -8,6 +8,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { Button, Screen, SegmentedControl, StackHeader } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 import { useActivePlan } from '@/queries/activePlan';
+import { usePlanBasis } from '@/queries/planOverview';
 
 import { ActivityOptions } from './ActivityOptions';
 import { BodyErrorSummary } from './BodyErrorSummary';
@@ -37,6 +38,7 @@ export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const { profile, today, weightKg } = useActivePlan();
+  const { data: basis } = usePlanBasis();
   const storedValues = toProfileFormValues(profile, weightKg, formatNumber);
   const form = useProfileForm(storedValues, { today, storedProfile: profile });
   const { isDirty } = useFormState({ control: form.control });
@@ -93,9 +95,10 @@ export function ProfileScreen(): ReactNode {
         {tab === 'activity' && <ActivityOptions />}
         {tab === 'schedule' ? <ScheduleFields /> : <EditedTargetAdvice />}
       </Screen>
-      {answersInReview && (
+      {answersInReview && basis && (
         <ReviewSheet
           answers={answersInReview}
+          storedBasis={basis}
           onClose={() => setAnswersInReview(null)}
           onSaved={closeAfterSave}
         />

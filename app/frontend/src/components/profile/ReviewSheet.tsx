@@ -5,6 +5,7 @@ import {
   isNewGoal,
   toMacros,
   type DayTargets,
+  type PlanBasis,
   type ProfileAnswers,
 } from '@macrocycle/core';
 import compact from 'lodash/compact';
@@ -52,29 +53,40 @@ function TargetsRow({ targets, previousKcal }: TargetsRowProps): ReactNode {
 
 interface ReviewSheetProps {
   answers: ProfileAnswers;
+  storedBasis: PlanBasis;
   onClose: () => void;
   onSaved: () => void;
 }
 
 /** Shows the targets that `answers` give, and saves the answers on confirmation. */
-export function ReviewSheet({ answers, onClose, onSaved }: ReviewSheetProps): ReactNode {
+export function ReviewSheet({
+  answers,
+  storedBasis,
+  onClose,
+  onSaved,
+}: ReviewSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatWeight } = useWeightFormatter(answers.units);
   // The snapshot keeps the comparison unchanged between the save and the end of the exit animation.
-  const [{ profile, today, weightKg }] = useState(useActivePlan());
+  const [{ profile, today, weightKg, basis }] = useState({
+    ...useActivePlan(),
+    basis: storedBasis,
+  });
   const saveAnswers = useSaveProfileAnswers();
 
   const nextProfile = applyProfileAnswers(profile, answers, today);
-  const previousTargets = calculateEnergyPlan({ profile, weightKg, date: today }).targetsByDayType;
+  const previousTargets = basis.energyPlan.targetsByDayType;
   const nextPlan = calculateEnergyPlan({
     profile: nextProfile,
     weightKg: answers.weightKg,
     date: today,
   });
   const hasNewTargets = !isEqual(nextPlan.targetsByDayType, previousTargets);
+  const weight = formatWeight(answers.weightKg);
+  const isWeightEdited = answers.weightKg !== weightKg;
   const notes = compact([
-    answers.weightKg !== weightKg &&
-      t('profile.review.weightEntry', { weight: formatWeight(answers.weightKg) }),
+    isWeightEdited && t('profile.review.weightEntry', { weight }),
+    !isWeightEdited && weightKg !== basis.weightKg && t('profile.review.latestWeight', { weight }),
     isNewGoal(profile, nextProfile, today) && t('profile.review.newGoal'),
     t('profile.review.scope'),
   ]);

@@ -1,4 +1,4 @@
-import { addDays, calculateEnergyPlan, getWeekStartDate } from '@macrocycle/core';
+import { addDays, getWeekStartDate, type EnergyPlan } from '@macrocycle/core';
 import { router } from 'expo-router';
 import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
@@ -8,24 +8,27 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, Section } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 import { useActivePlan } from '@/queries/activePlan';
+import { usePlanBasis } from '@/queries/planOverview';
 
 function PlanRow(): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const { profile, weightKg, today } = useActivePlan();
-  const { low, high } = calculateEnergyPlan({ profile, weightKg, date: today }).targetsByDayType;
-  const minKcal = formatNumber(low.kcal);
-  const maxKcal = formatNumber(high.kcal);
+  const { data: basis } = usePlanBasis();
+
+  function formatKcalRange({ targetsByDayType: { low, high } }: EnergyPlan): string {
+    const minKcal = formatNumber(low.kcal);
+    const maxKcal = formatNumber(high.kcal);
+    return minKcal === maxKcal
+      ? t('settings.plan.kcal', { kcal: minKcal })
+      : t('settings.plan.kcalRange', { minKcal, maxKcal });
+  }
+
   return (
     <ListRow
       icon="stats-chart"
       iconColor="carb"
       title={t('settings.plan.title')}
-      subtitle={
-        minKcal === maxKcal
-          ? t('settings.plan.kcal', { kcal: minKcal })
-          : t('settings.plan.kcalRange', { minKcal, maxKcal })
-      }
+      subtitle={basis ? formatKcalRange(basis.energyPlan) : t('settings.plan.description')}
       onPress={() => router.navigate('/plan')}
     />
   );

@@ -1,10 +1,10 @@
 import {
   addDays,
   alignCycleWithTraining,
-  calculateEnergyPlan,
   getWeekStartDate,
   swapDayTypes,
   type DayType,
+  type EnergyPlan,
   type Profile,
 } from '@macrocycle/core';
 import isEqual from 'lodash/isEqual';
@@ -18,23 +18,29 @@ import { useFormatter } from '@/i18n/useFormatter';
 import { useActivePlan } from '@/queries/activePlan';
 import type { MenuAction } from '@/services/nativeControls';
 
-interface CarbCycleSectionProps {
+interface CarbCycleSectionProps extends Pick<EnergyPlan, 'targetsByDayType'> {
   profile: Profile;
   onChange: (weeklyCycle: DayType[]) => void;
 }
 
 /** The day type of each weekday. Day types only swap, so their counts stay fixed. */
-export function CarbCycleSection({ profile, onChange }: CarbCycleSectionProps): ReactNode {
+export function CarbCycleSection({
+  profile,
+  targetsByDayType,
+  onChange,
+}: CarbCycleSectionProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatter();
-  const { today, weightKg } = useActivePlan();
+  const { today } = useActivePlan();
   const { weeklyCycle, trainingWeekdays } = profile;
-  const { targetsByDayType } = calculateEnergyPlan({ profile, weightKg, date: today });
   const alignedCycle = alignCycleWithTraining(weeklyCycle, trainingWeekdays);
   const weekdays = weeklyCycle.map((dayType, index) => ({
     index,
     dayType,
     name: formatDate(addDays(getWeekStartDate(today), index), 'weekday'),
+    carbs: t(trainingWeekdays.includes(index) ? 'training.trainingDayCarbs' : 'training.carbs', {
+      grams: formatNumber(targetsByDayType[dayType].carbG),
+    }),
   }));
 
   function listSwapActions(index: number): MenuAction[] {
@@ -62,20 +68,13 @@ export function CarbCycleSection({ profile, onChange }: CarbCycleSectionProps): 
         />
       )}
       <ListCard>
-        {weekdays.map(({ index, dayType, name }) => (
+        {weekdays.map(({ index, dayType, name, carbs }) => (
           <Row key={index} gap={4} style={styles.row}>
             <Row fill wrap justify="space-between">
               <Column style={styles.weekday}>
                 <Text variant="bodyStrong">{name}</Text>
                 <Text variant="caption" color="textMuted">
-                  {t(
-                    trainingWeekdays.includes(index)
-                      ? 'training.trainingDayCarbs'
-                      : 'training.carbs',
-                    {
-                      grams: formatNumber(targetsByDayType[dayType].carbG),
-                    },
-                  )}
+                  {carbs}
                 </Text>
               </Column>
               <Badge

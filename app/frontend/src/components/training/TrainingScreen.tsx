@@ -3,7 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProfileDraftScreen } from '@/components/profile/ProfileDraftScreen';
+import { QueryContent } from '@/components/ui';
 import { useActivePlan } from '@/queries/activePlan';
+import { usePlanBasis } from '@/queries/planOverview';
 
 import { CarbCycleSection } from './CarbCycleSection';
 import { TrainingDaysSection } from './TrainingDaysSection';
@@ -11,6 +13,7 @@ import { TrainingDaysSection } from './TrainingDaysSection';
 export function TrainingScreen(): ReactNode {
   const { t } = useTranslation();
   const { profile } = useActivePlan();
+  const basisQuery = usePlanBasis();
   const [draft, setDraft] = useState<Partial<Profile>>({});
   const editedProfile = { ...profile, ...draft };
 
@@ -25,10 +28,17 @@ export function TrainingScreen(): ReactNode {
       draft={draft}
     >
       <TrainingDaysSection profile={editedProfile} onChange={updateDraft} />
-      <CarbCycleSection
-        profile={editedProfile}
-        onChange={(weeklyCycle) => updateDraft({ weeklyCycle })}
-      />
+      <QueryContent query={basisQuery}>
+        {(basis) =>
+          basis && (
+            <CarbCycleSection
+              profile={editedProfile}
+              targetsByDayType={basis.energyPlan.targetsByDayType}
+              onChange={(weeklyCycle) => updateDraft({ weeklyCycle })}
+            />
+          )
+        }
+      </QueryContent>
     </ProfileDraftScreen>
   );
 }

@@ -117,6 +117,7 @@ export const profile = {
     unchangedTitle: 'Your targets stay the same',
     previousKcal: 'was {{kcal}}',
     weightEntry: "{{weight}} is saved as today's weight.",
+    latestWeight: 'These use your latest weight, {{weight}}.',
     newGoal: 'A new goal starts at week 1, without earlier check-in changes.',
     scope: 'Your plan updates from today. Past days and eaten meals stay as they are.',
     save: 'Update my plan',

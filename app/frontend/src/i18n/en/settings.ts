@@ -11,6 +11,7 @@ export const settings = {
   plan: {
     section: 'Diet',
     title: 'Your plan',
+    description: 'Your targets and forecast',
     kcalRange: '{{minKcal}} to {{maxKcal}} kcal a day',
     kcal: '{{kcal}} kcal a day',
     noRestrictions: 'No restrictions',
