@@ -50,6 +50,7 @@ export const DISHES = [
   'cerealBowl',
   'fruitBowl',
   'nutButterSnack',
+  'snackBox',
   'shake',
   'eggPlate',
   'eggsAndPorridge',

@@ -1,6 +1,6 @@
 import minBy from 'lodash/minBy';
 
-import { findStaple, type MealType, type StapleCategory } from '../foods';
+import { findStaple, type FoodGroup, type MealType, type StapleCategory } from '../foods';
 import type { Candidate } from './candidates';
 import type { Meal } from './planDay';
 
@@ -8,6 +8,9 @@ import type { Meal } from './planDay';
 export const DAILY_PROTEIN_ID = 'chicken-breast-cooked';
 
 const ONCE_A_DAY_CATEGORIES: StapleCategory[] = ['bread', 'fish', 'fruit'];
+
+/** The most meals of a day that should share a food of any other category. */
+const MAX_MEAL_COUNT: Record<FoodGroup, number> = { protein: 2, carb: 2, fat: 3 };
 
 const MEAL_TYPES_BY_MEAL_COUNT: Record<number, MealType[]> = {
   3: ['breakfast', 'main', 'main'],
@@ -47,7 +50,7 @@ export interface DayRules {
   needsDailyProtein: boolean;
   /** Returns true for an adjacent meal's protein, a second powder and a second daily protein. */
   isRepetition: (candidate: Candidate) => boolean;
-  /** Returns true for a once-a-day food in its second meal, or a protein or carb in its third. */
+  /** Returns true for a food that the other meals already have as often as a day should. */
   isOverused: (candidate: Candidate) => boolean;
 }
 
@@ -69,8 +72,9 @@ export function createDayRules(meal: Meal, dayMeals: readonly Meal[]): DayRules 
   }
 
   function isOverused({ key, food }: Candidate): boolean {
-    if (food.group === 'fat') return false;
-    const maxMealCount = ONCE_A_DAY_CATEGORIES.includes(food.category) ? 1 : 2;
+    const maxMealCount = ONCE_A_DAY_CATEGORIES.includes(food.category)
+      ? 1
+      : MAX_MEAL_COUNT[food.group];
     return otherMeals.filter((otherMeal) => hasStaple(otherMeal, key)).length >= maxMealCount;
   }
 

@@ -5,7 +5,7 @@ import sumBy from 'lodash/sumBy';
 import { addDays, listDates } from '../calendar';
 import { FOOD_GROUPS, isFoodAllowed, STAPLES, sumNutrients } from '../foods';
 import { calculateMealGap, calculateTargetGap } from '../meals/mealGap';
-import { DIETS } from '../profile';
+import { DIETS, type Profile } from '../profile';
 import { createProfile, MONDAY } from '../testing/createProfile';
 import { CHICKEN_ID, getStaple } from '../testing/mealFixtures';
 import {
@@ -17,8 +17,18 @@ import {
   listWeekMeals,
 } from '../testing/planFixtures';
 import { profileArbitrary } from '../testing/profileArbitrary';
-import { planDaySchema } from './planDay';
+import { planDaySchema, type PlanDay } from './planDay';
 import { generateWeekPlan } from './weekPlan';
+
+function createTenWeeks(profile: Profile): PlanDay[][] {
+  return Array.from({ length: 10 }, (_, weekIndex) =>
+    createGeneratedWeek(profile, addDays(MONDAY, 7 * weekIndex)),
+  );
+}
+
+function countItems(days: readonly PlanDay[], foodIdPattern: RegExp): number {
+  return listWeekItems(days).filter(({ foodId }) => foodIdPattern.test(foodId)).length;
+}
 
 test('returns the seven days from weekStartDate', () => {
   expect(createGeneratedWeek().map(({ date }) => date)).toEqual(listDates(MONDAY, 7));
@@ -81,9 +91,7 @@ test.each(DIETS)('is within 5 g per meal and per day on the %s diet', (diet) => 
 
 describe('over ten weeks at each meal count', () => {
   const weeks = [3, 4, 5, 6, 7].flatMap((mealsPerDay) =>
-    Array.from({ length: 10 }, (_, weekIndex) =>
-      createGeneratedWeek(createProfile({ mealsPerDay }), addDays(MONDAY, 7 * weekIndex)),
-    ),
+    createTenWeeks(createProfile({ mealsPerDay })),
   );
   const days = weeks.flat();
 
@@ -130,13 +138,29 @@ describe('over ten weeks at each meal count', () => {
     }
   });
 
-  test('most weeks have salmon or beef', () => {
-    const matchingWeeks = weeks.filter((week) =>
-      listWeekItems(week).some(({ foodId }) => /salmon|beef|sirloin/.test(foodId)),
-    );
+  test.each([
+    ['eggs', /egg/],
+    ['salmon', /salmon/],
+    ['beef', /beef|sirloin/],
+  ])('most weeks have %s', (_, foodIdPattern) => {
+    const matchingWeeks = weeks.filter((week) => countItems(week, foodIdPattern) > 0);
 
     expect(matchingWeeks.length).toBeGreaterThan(weeks.length / 2);
   });
+
+  test('under 5% of days have avocado more than once', () => {
+    const matchingDays = days.filter((day) => countItems([day], /^avocado$/) > 1);
+
+    expect(matchingDays.length).toBeLessThan(days.length * 0.05);
+  });
+});
+
+test('serves canned tuna on under a quarter of days without dairy and gluten', () => {
+  const profile = createProfile({ foodPreferences: { exclusions: ['dairy', 'gluten'] } });
+
+  const days = createTenWeeks(profile).flat();
+
+  expect(countItems(days, /canned-tuna/)).toBeLessThan(days.length / 4);
 });
 
 describe('over the whole valid range of profiles', () => {

@@ -13,7 +13,7 @@ import {
 import type { Meal } from './planDay';
 
 /** A week takes new foods of a group for variety until it has this many foods in total. */
-const VARIETY_FOOD_COUNT: Record<FoodGroup, number> = { protein: 16, carb: 14, fat: 10 };
+const VARIETY_FOOD_COUNT: Record<FoodGroup, number> = { protein: 15, carb: 13, fat: 10 };
 
 /**
  * It takes them for a closer match, or to avoid overusing a food, until it has this many. Beyond
