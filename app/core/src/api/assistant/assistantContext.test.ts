@@ -88,8 +88,10 @@ describe('today', () => {
     expect(context).toContain('Remaining: 1840 kcal, 63 g protein, 340 g carbs, 26 g fat');
   });
 
-  test('names the first pending meal as the next meal', () => {
-    expect(buildContext()).toContain('Next meal: 10:00');
+  test('names the nearest pending meal as the next meal after a missed breakfast', () => {
+    const meals = [{ ...PENDING_MEAL, index: 0, time: '06:30' }, PENDING_MEAL];
+
+    expect(buildAssistantContext(createContextInput({ meals }))).toContain('Next meal: 10:00');
   });
 });
 

@@ -3,7 +3,7 @@ import round from 'lodash/round';
 import { calculateAgeYears, toLocalTime, type LocalDate } from '../../calendar';
 import { findStaple, subtractMacros, sumNutrients, type Nutrients } from '../../foods';
 import { calculatePlanBasis } from '../../forecast';
-import { isMealPending, sumEatenNutrients } from '../../intake';
+import { findNextMeal, sumEatenNutrients } from '../../intake';
 import { toMacros, type FoodEntry, type Meal, type PlanDay } from '../../plan';
 import { convertFromKg, type Profile, type UnitSystem } from '../../profile';
 import { calculateDietTrend, getCurrentWeightKg, type WeightEntry } from '../../progress';
@@ -107,7 +107,7 @@ function listDayFields(day: PlanDay, now: Date): Field[] {
   const targets = { kcal: day.kcal, ...toMacros(day) };
   const eaten = sumEatenNutrients(day);
   const remaining = { kcal: targets.kcal - eaten.kcal, ...subtractMacros(targets, eaten) };
-  const nextMeal = day.meals.find(isMealPending);
+  const nextMeal = findNextMeal(day, now)?.meal;
   return [
     ['Today', day.date],
     ['Local time', toLocalTime(now)],
