@@ -1,6 +1,7 @@
 import minBy from 'lodash/minBy';
 
 import { findStaple, type FoodGroup, type MealType, type StapleCategory } from '../foods';
+import { isSameFood } from '../meals/stapleStates';
 import type { Candidate } from './candidates';
 import type { Meal } from './planDay';
 
@@ -60,8 +61,12 @@ export function createDayRules(meal: Meal, dayMeals: readonly Meal[]): DayRules 
     .filter(({ index }) => Math.abs(index - meal.index) === 1)
     .flatMap(({ items }) => items.map((item) => item.foodId));
   const hasPowderElsewhere = otherMeals.some(hasPowder);
+  // A profile edit can make another meal the leanest, but the daily protein stays in its meal.
+  const hasDailyProtein = meal.items.some(
+    ({ foodId, origin }) => origin === 'generated' && isSameFood(foodId, DAILY_PROTEIN_ID),
+  );
   const needsDailyProtein =
-    findDailyProteinMeal(dayMeals)?.index === meal.index &&
+    (hasDailyProtein || findDailyProteinMeal(dayMeals)?.index === meal.index) &&
     !otherMeals.some((otherMeal) => hasStaple(otherMeal, DAILY_PROTEIN_ID));
 
   function isRepetition({ key, food }: Candidate): boolean {

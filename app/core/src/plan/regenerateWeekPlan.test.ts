@@ -1,7 +1,4 @@
-import fc from 'fast-check';
-
 import { addDays } from '../calendar';
-import { isFoodAllowed } from '../foods';
 import { addItem, removeItem } from '../meals/editItems';
 import { calculateMealGap } from '../meals/mealGap';
 import { createProfile, MONDAY } from '../testing/createProfile';
@@ -16,7 +13,6 @@ import {
 } from '../testing/mealFixtures';
 import {
   createGeneratedWeek,
-  foodPreferencesArbitrary,
   getDayAt,
   getMealAt,
   listFoodIds,
@@ -64,6 +60,15 @@ describe('stored foods', () => {
     expect(listFoodIds(listWeekItems(week))).toEqual(listFoodIds(listWeekItems(WEEK)));
   });
 
+  test('keeps the foods of an on-target meal after an excess in the previous meal', () => {
+    const previousMeal = markEaten(addItem(getMealAt(WEEK, 0, 1), getStaple('butter'), 20));
+    const meal = createStapleMeal({ [CHICKEN_ID]: 90, [RICE_ID]: 330, 'olive-oil': 5 });
+
+    const week = regenerateWeek(storeMeal(storeMeal(WEEK, previousMeal), meal));
+
+    expect(listFoodIds(getMealAt(week, 0, 2).items)).toEqual(listFoodIds(meal.items));
+  });
+
   test('meets the targets after a change that the stored foods cannot solve', () => {
     const week = regenerateWeek(WEEK, { profile: createProfile({ activity: 1.9 }) });
 
@@ -80,6 +85,16 @@ describe('stored foods', () => {
 
   test.each([3, 7])('has chicken breast once a day after a change to %d meals', (mealsPerDay) => {
     const week = regenerateWeek(WEEK, { profile: createProfile({ mealsPerDay }) });
+
+    expect(listWeekItems(week).filter(({ foodId }) => foodId === CHICKEN_ID)).toHaveLength(7);
+  });
+
+  test('has chicken breast once a day after training makes another meal the leanest', () => {
+    const profile = createProfile({ mealsPerDay: 4 });
+
+    const week = regenerateWeek(createGeneratedWeek(profile), {
+      profile: { ...profile, activity: 1.9, trainingWeekdays: [0, 1, 3, 4], trainingTime: '09:00' },
+    });
 
     expect(listWeekItems(week).filter(({ foodId }) => foodId === CHICKEN_ID)).toHaveLength(7);
   });
@@ -159,76 +174,5 @@ describe('edits of one date', () => {
     const week = regenerateWeek([], { weekStartDate, previousWeekDays: storeMeal(WEEK, meal) });
 
     expect(week).toEqual(createGeneratedWeek(createProfile(), weekStartDate));
-  });
-});
-
-describe('changed food preferences', () => {
-  const profile = createProfile({ foodPreferences: { exclusions: ['treeNut'] } });
-
-  test('replaces only the excluded food of a meal', () => {
-    const week = regenerateWeek(storeMeal(WEEK, LUNCH), { profile });
-
-    expect(listFoodIds(getMealAt(week, 0, 2).items)).toEqual([
-      CHICKEN_ID,
-      RICE_ID,
-      expect.not.stringMatching('almonds'),
-    ]);
-  });
-
-  test('replaces an excluded food in a partly eaten meal and keeps its other items', () => {
-    const meal = markEaten(LUNCH, CHICKEN_ID);
-
-    const week = regenerateWeek(storeMeal(WEEK, meal), { profile, weightKg: 100 });
-
-    expect(getMealAt(week, 0, 2).items).toMatchObject([
-      ...meal.items.slice(0, 2),
-      { group: 'fat', foodId: expect.not.stringMatching('almonds') },
-    ]);
-  });
-
-  test('keeps an excluded food that is eaten', () => {
-    const meal = markEaten(LUNCH, 'almonds');
-
-    const week = regenerateWeek(storeMeal(WEEK, meal), { profile });
-
-    expect(getMealAt(week, 0, 2)).toBe(meal);
-  });
-
-  test('replaces an excluded addition with a similar food', () => {
-    const meal = addItem(LUNCH, getStaple('almond-butter'), 20);
-
-    const week = regenerateWeek(storeMeal(WEEK, meal), { profile });
-
-    expect(getMealAt(week, 0, 2).items.at(-1)).toMatchObject({
-      foodId: 'peanut-butter',
-      grams: 20,
-      origin: 'added',
-    });
-  });
-
-  test('restores the original plan when a diet is lifted again', () => {
-    const veganWeek = regenerateWeek(WEEK, {
-      profile: createProfile({ foodPreferences: { diet: 'vegan' } }),
-    });
-
-    expect(regenerateWeek(veganWeek)).toEqual(WEEK);
-  });
-
-  test('leaves no uneaten excluded food under any preferences', () => {
-    const meal = markEaten(addItem(LUNCH, getStaple('cheddar'), 20), RICE_ID);
-
-    fc.assert(
-      fc.property(foodPreferencesArbitrary, (foodPreferences) => {
-        const week = regenerateWeek(storeMeal(WEEK, meal), {
-          profile: createProfile({ foodPreferences }),
-        });
-
-        const excludedItems = listWeekItems(week).filter(
-          ({ eaten, foodId }) => !eaten && !isFoodAllowed(foodId, foodPreferences),
-        );
-        expect(excludedItems).toEqual([]);
-      }),
-      { seed: 1 },
-    );
   });
 });

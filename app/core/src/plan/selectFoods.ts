@@ -1,4 +1,5 @@
 import type { FoodGroup, MealType } from '../foods';
+import { calculateMealGap } from '../meals/mealGap';
 import type { Candidate } from './candidates';
 import { findSharedDishes, listCombinations } from './combinations';
 import { createDayRules, DAILY_PROTEIN_ID, getMealType, type DayRules } from './dayRules';
@@ -126,11 +127,21 @@ function solveWithAnyFood(draft: MealDraft): MealSolution {
   return findBestSolution(draft, combinations) ?? solveMeal(draft, firstCandidates);
 }
 
+/** Returns the meal with its stored foods, which the user may have bought, if they are on target. */
+function solveStoredFoods(draft: MealDraft): Meal | null {
+  if (draft.storedCandidates.length < draft.openGroups.length) return null;
+  const meal = applySolution(draft, solveMeal(draft, draft.storedCandidates));
+  return calculateMealGap(meal).isOnTarget ? meal : null;
+}
+
 /**
  * Selects a food for each open group of `draft` and solves the grams. `usedKeys` holds the keys of
  * the week's foods, least recently used first.
  */
 export function selectFoods(draft: MealDraft, usedKeys: readonly string[]): Meal {
+  const storedMeal = solveStoredFoods(draft);
+  if (storedMeal) return storedMeal;
+
   // The foods beside the user's own choices change only if that puts the meal on target.
   const hasUserItems = draft.swaps.length > 0 || draft.fixedItems.length > 0;
   const minGainG = hasUserItems ? Infinity : MIN_STAGE_GAIN_G;
