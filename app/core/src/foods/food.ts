@@ -11,7 +11,7 @@ export type Macros = Record<FoodGroup, number>;
 export const KCAL_PER_GRAM: Macros = { protein: 4, carb: 4, fat: 9 };
 
 /** Energy in kcal and grams of each macro. */
-export const nutrientsSchema = z.object({
+const nutrientsSchema = z.object({
   kcal: z.number().nonnegative(),
   protein: z.number().nonnegative(),
   carb: z.number().nonnegative(),

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { DIETS, EXCLUSIONS } from '../profile/foodPreferences';
 import { foodSchema, servingSchema } from './food';
 
-export const STAPLE_CATEGORIES = [
+const STAPLE_CATEGORIES = [
   'poultry',
   'meat',
   'fish',
@@ -40,7 +40,6 @@ export const STORE_SECTIONS = [
   'frozen',
   'supplements',
 ] as const;
-export type StoreSection = (typeof STORE_SECTIONS)[number];
 
 const mealTypeSchema = z.enum(['breakfast', 'main', 'snack']);
 export type MealType = z.infer<typeof mealTypeSchema>;

@@ -12,7 +12,6 @@ import {
 import {
   addItem,
   removeItem,
-  setItemGrams,
   setItemPortion,
   stepGrams,
   swapItem,
@@ -78,13 +77,25 @@ describe('removeItem', () => {
   });
 });
 
-describe('setItemGrams', () => {
+describe('setItemPortion', () => {
+  const chickenItem = getItemByFoodId(meal, CHICKEN_ID);
+
+  test('stores the state and the grams of the entry', () => {
+    const entry = createFoodEntry({
+      id: chickenItemId,
+      food: getStaple('chicken-breast-raw'),
+      grams: 150,
+    });
+
+    expect(setItemPortion(meal, entry).items[0]).toMatchObject({ ...entry, origin: 'generated' });
+  });
+
   test.each([1, 2000])('accepts %d g', (grams) => {
-    expect(setItemGrams(meal, chickenItemId, grams).items[0]?.grams).toBe(grams);
+    expect(setItemPortion(meal, { ...chickenItem, grams }).items[0]?.grams).toBe(grams);
   });
 
   test.each([0, 2001, NaN])('rejects %d g', (grams) => {
-    expect(() => setItemGrams(meal, chickenItemId, grams)).toThrow();
+    expect(() => setItemPortion(meal, { ...chickenItem, grams })).toThrow();
   });
 });
 
@@ -104,16 +115,6 @@ describe('switchItemState', () => {
 
     expect(toGramsByFoodId(switchItemState(dryMeal, id))).toEqual({ [RICE_ID]: 2000 });
   });
-});
-
-test('setItemPortion stores the state and the grams of the entry', () => {
-  const entry = createFoodEntry({
-    id: chickenItemId,
-    food: getStaple('chicken-breast-raw'),
-    grams: 150,
-  });
-
-  expect(setItemPortion(meal, entry).items[0]).toMatchObject({ ...entry, origin: 'generated' });
 });
 
 test.each([

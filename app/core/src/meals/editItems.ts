@@ -13,11 +13,6 @@ function replaceItem(meal: Meal, itemId: string, newItem: MealItem): Meal {
   return { ...meal, items: meal.items.map((item) => (item.id === itemId ? newItem : item)) };
 }
 
-export function setItemGrams(meal: Meal, itemId: string, grams: number): Meal {
-  const item = getMealItem(meal, itemId);
-  return replaceItem(meal, itemId, { ...item, grams: gramsSchema.parse(grams) });
-}
-
 export function addItem(
   meal: Meal,
   food: Food,
@@ -79,7 +74,8 @@ export function switchItemState(meal: Meal, itemId: string): Meal {
 /** Gives the item with the id of `entry` the raw or cooked state and the grams of `entry`. */
 export function setItemPortion(meal: Meal, { id, foodId, grams }: FoodEntry): Meal {
   const isSameState = getMealItem(meal, id).foodId === foodId;
-  return setItemGrams(isSameState ? meal : switchItemState(meal, id), id, grams);
+  const item = getMealItem(isSameState ? meal : switchItemState(meal, id), id);
+  return replaceItem(meal, id, { ...item, grams: gramsSchema.parse(grams) });
 }
 
 /** Returns the next multiple of `GRAMS_STEP` above or below `grams`, within `GRAMS_RANGE`. */

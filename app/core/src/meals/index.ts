@@ -1,9 +1,8 @@
-export { projectDay, type DayGap } from './dayGap';
+export type { DayGap } from './dayGap';
 export * from './editItems';
 export * from './fitMeal';
 export {
   calculateMealGap,
-  findMostLackingGroup,
   MACRO_TOLERANCE_G,
   type GapStatus,
   type MacroGap,
@@ -16,4 +15,4 @@ export * from './offPlanEntries';
 export * from './presetGrams';
 export * from './rankStaples';
 export * from './rebalanceDay';
-export { isPreferredState, isSameFood, setPreferredState } from './stapleStates';
+export { isSameFood, setPreferredState } from './stapleStates';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { FOOD_GROUPS, STAPLES, sumNutrients } from '../foods';
 import { hasEatenItem } from '../intake';
-import { mealSchema, planDaySchema } from '../plan';
+import { planDaySchema } from '../plan';
 import { markEaten } from '../testing/mealFixtures';
 import { weekPlanArbitrary } from '../testing/weekPlanArbitrary';
 import { addItem, swapItem } from './editItems';
@@ -11,10 +11,17 @@ import { calculateMissingMacros } from './mealGap';
 import { getMeal } from './mealLookup';
 import { setMealSkipped } from './mealSchedule';
 import { createQuickAddEntry, quickAddSchema, upsertOffPlanEntry } from './offPlanEntries';
-import { isSideStaple } from './presetGrams';
 import { rebalanceDay } from './rebalanceDay';
 
 const RUN_PARAMETERS = { seed: 1, numRuns: 100 };
+
+const mealSchema = planDaySchema.shape.meals.element;
+
+/** Vegetables, and condiments that plans do not use, are preset to one serving. */
+const MACRO_SOURCES = STAPLES.filter(
+  ({ category, selection }) =>
+    selection !== null || (category !== 'vegetable' && category !== 'condiment'),
+);
 
 const mealArbitrary = weekPlanArbitrary.chain(({ days }) =>
   fc.constantFrom(...days.flatMap((day) => day.meals)),
@@ -59,7 +66,7 @@ test.each(FOOD_GROUPS)(
         const missingG = calculateMissingMacros(meal, item.id)[group];
         fc.pre(missingG > 0);
 
-        const gaps = STAPLES.filter((staple) => staple.group === group && !isSideStaple(staple.id))
+        const gaps = MACRO_SOURCES.filter((staple) => staple.group === group)
           .filter((staple) => sumNutrients([{ ...staple, grams: 1000 }])[group] >= missingG)
           .map((staple) => calculateMissingMacros(swapItem(meal, item.id, staple), null)[group]);
 

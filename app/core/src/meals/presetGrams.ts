@@ -54,7 +54,7 @@ export function calculateNeededMacroG(slot: MealSlot, macro: FoodGroup): number 
  * Returns whether `foodId` is a vegetable or a condiment, which is eaten by the serving. A
  * condiment that plans use as a meal's fat source, such as pesto, is sized like any other source.
  */
-export function isSideStaple(foodId: string): boolean {
+function isSideStaple(foodId: string): boolean {
   const staple = findStaple(foodId);
   if (!staple || staple.selection) return false;
   return staple.category === 'vegetable' || staple.category === 'condiment';

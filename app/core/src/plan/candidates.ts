@@ -56,7 +56,7 @@ export function findPreferredCounterpart(
 }
 
 /** Returns the candidate for either state of a selectable staple. */
-export function findCandidate(
+function findCandidate(
   foodId: string,
   preferredFoodIds: readonly string[] = [],
 ): Candidate | undefined {

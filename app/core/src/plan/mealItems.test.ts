@@ -1,13 +1,15 @@
 import { createStapleMeal, getStaple } from '../testing/mealFixtures';
 import { createMealItem } from './mealItems';
-import { mealItemSchema } from './planDay';
+import { planDaySchema } from './planDay';
 
 const INPUT = { food: getStaple('almonds'), grams: 10, origin: 'added' } as const;
 
-test('stores only the fields of mealItemSchema', () => {
+test('stores only the fields of a meal item', () => {
+  const itemSchema = planDaySchema.shape.meals.element.shape.items.element;
+
   const item = createMealItem({ ...INPUT, meal: createStapleMeal({}) });
 
-  expect(item).toEqual(mealItemSchema.parse(item));
+  expect(item).toEqual(itemSchema.parse(item));
 });
 
 test('gives each item of the same food its own id', () => {

@@ -21,7 +21,7 @@ export const foodEntrySchema = foodSchema.omit({ staple: true }).extend({
 });
 export type FoodEntry = z.infer<typeof foodEntrySchema>;
 
-export const mealItemSchema = foodEntrySchema.extend({
+const mealItemSchema = foodEntrySchema.extend({
   mealId: z.string().min(1),
   eaten: z.boolean(),
   /** `generated` items are the generator's choice; the others are the user's. */
@@ -29,7 +29,7 @@ export const mealItemSchema = foodEntrySchema.extend({
 });
 export type MealItem = z.infer<typeof mealItemSchema>;
 
-export const mealSchema = macroTargetsSchema.extend({
+const mealSchema = macroTargetsSchema.extend({
   /** `<date>-<index>`. */
   id: z.string().min(1),
   /** The plan date, which is the date of the wake time. */

@@ -20,7 +20,7 @@ import {
   regenerateWeek,
   storeMeal,
 } from '../testing/planFixtures';
-import { mealSchema, type Meal } from './planDay';
+import { planDaySchema, type Meal } from './planDay';
 import type { RegenerationInput } from './weekPlan';
 
 const WEEK = createGeneratedWeek();
@@ -98,7 +98,7 @@ test.each([getStaple('broccoli'), DIET_SODA])(
 
 test('keeps any swapped staple, at 1,000 g or less', () => {
   for (const staple of STAPLES) {
-    const meal = mealSchema.parse(regenerateMeal(swapFood(staple)));
+    const meal = planDaySchema.shape.meals.element.parse(regenerateMeal(swapFood(staple)));
 
     expect(getItemByFoodId(meal, staple.id).grams).toBeLessThanOrEqual(1000);
   }

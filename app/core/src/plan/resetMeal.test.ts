@@ -1,4 +1,4 @@
-import { addItem, removeItem, setItemGrams, swapItem } from '../meals/editItems';
+import { addItem, removeItem, setItemPortion, swapItem } from '../meals/editItems';
 import { createProfile } from '../testing/createProfile';
 import {
   CHICKEN_ID,
@@ -15,7 +15,7 @@ import {
   storeMeal,
 } from '../testing/planFixtures';
 import { generateAlternativeMeal } from './alternativeMeal';
-import type { Meal } from './planDay';
+import type { Meal, MealItem } from './planDay';
 import { resetMeal } from './resetMeal';
 
 const PROFILE = createProfile();
@@ -28,21 +28,21 @@ function resetMondayMeal(meal: Meal): Meal {
   return resetMeal({ profile: PROFILE, weightKg: 85, day, mealId: meal.id });
 }
 
-function getProteinItemId(meal: Meal): string {
+function getProteinItem(meal: Meal): MealItem {
   const item = meal.items.find(({ group }) => group === 'protein');
   if (!item) throw new RangeError(`meal ${meal.id} has no protein item`);
-  return item.id;
+  return item;
 }
 
 function swapToVenison(meal: Meal): Meal {
-  return swapItem(meal, getProteinItemId(meal), VENISON);
+  return swapItem(meal, getProteinItem(meal).id, VENISON);
 }
 
 test.each<[string, (meal: Meal) => Meal]>([
   ['a swap', swapToVenison],
   ['an addition', (meal) => addItem(meal, VENISON, 50)],
-  ['a removal', (meal) => removeItem(meal, getProteinItemId(meal))],
-  ['adjusted grams', (meal) => setItemGrams(meal, getProteinItemId(meal), 1)],
+  ['a removal', (meal) => removeItem(meal, getProteinItem(meal).id)],
+  ['adjusted grams', (meal) => setItemPortion(meal, { ...getProteinItem(meal), grams: 1 })],
 ])('restores the generated meal after %s', (_, editMeal) => {
   expect(DAY.meals.map(editMeal).map(resetMondayMeal)).toEqual(DAY.meals);
 });

@@ -27,17 +27,13 @@ export function convertGramsToOunces(grams: number): number {
   return grams / GRAMS_PER_OUNCE;
 }
 
-export function convertOuncesToGrams(ounces: number): number {
-  return ounces * GRAMS_PER_OUNCE;
-}
-
 /** Converts `heightCm` to the nearest whole inch, with `inches` from 0 to 11. */
 export function convertCmToFeetAndInches(heightCm: number): FeetAndInches {
   const totalInches = Math.round(heightCm / CM_PER_INCH);
   return { feet: Math.floor(totalInches / INCHES_PER_FOOT), inches: totalInches % INCHES_PER_FOOT };
 }
 
-export function convertFeetAndInchesToCm({ feet, inches }: FeetAndInches): number {
+function convertFeetAndInchesToCm({ feet, inches }: FeetAndInches): number {
   return (feet * INCHES_PER_FOOT + inches) * CM_PER_INCH;
 }
 

@@ -9,7 +9,7 @@ import type { DayType, Profile } from '../profile';
 
 export const PROGRESS_DAY_COUNTS = [7, 30, 90] as const;
 export const ADHERENCE_DAY_COUNT = 7;
-export const MIN_ADHERENCE_PCT = 70;
+const MIN_ADHERENCE_PCT = 70;
 
 /** The `dayCount` plan days that end today. `planDays` may include other days, in any order. */
 export interface IntakePeriod {
