@@ -7,7 +7,7 @@ import { hasEatenItem, isMealPending } from '../intake/intake';
 import { findNextMeal } from '../intake/nextMeal';
 import { toMacros, type MacroTargets, type Meal, type PlanDay } from '../plan/planDay';
 import type { Profile } from '../profile';
-import { calculateMealTimes, splitMealTargets } from '../targets';
+import { splitMealTargets } from '../targets';
 import { projectDay, sumProjectedNutrients, type DayGap } from './dayGap';
 import { fitMealToTarget, type MealFit } from './fitMeal';
 import { MACRO_TOLERANCE_G } from './mealGap';
@@ -35,14 +35,9 @@ function sumUnattributedKcal(day: PlanDay): number {
   });
 }
 
-/**
- * Returns each meal's share of the day's targets. The stored targets may come from an earlier
- * rebalance, and a moved meal must not change which meal is the high-carb one.
- */
+/** Returns each meal's share of the day's targets. The stored ones may come from a rebalance. */
 function calculatePlannedTargets(day: PlanDay, profile: Profile): MacroTargets[] {
-  const scheduledTimes = calculateMealTimes(profile);
-  const mealTimes =
-    scheduledTimes.length === day.meals.length ? scheduledTimes : day.meals.map(({ time }) => time);
+  const mealTimes = day.meals.map(({ time }) => time);
   return splitMealTargets({ profile, date: day.date, dayTargets: day, mealTimes });
 }
 

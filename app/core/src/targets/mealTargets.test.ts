@@ -69,6 +69,15 @@ test('selects a meal after midnight for training before midnight', () => {
   expect(splitMonday(profile)[3]?.trainingRole).toBe('postTraining');
 });
 
+test('keeps the high-carb meal when another meal is moved nearer the middle', () => {
+  const profile = createProfile();
+  const mealTimes = ['06:30', '14:00', '15:00', '17:00', '20:30'];
+
+  const meals = splitMealTargets({ profile, date: MONDAY, dayTargets: HIGH_DAY, mealTimes });
+
+  expect(meals).toEqual(splitMonday(profile));
+});
+
 test('ignores the training time on a rest day', () => {
   expect(splitMonday(createProfile({ trainingWeekdays: [1] }))).toEqual(
     splitMonday(createProfile()),

@@ -11,6 +11,7 @@ import {
 } from '../calendar';
 import type { MacroTargets, Meal } from '../plan/planDay';
 import type { Profile } from '../profile';
+import { calculateMealTimes } from './mealTimes';
 
 /** The weights of the high-carb meal. Every other meal has weight 1. */
 const HIGH_CARB_MEAL_WEIGHT: MacroTargets = { proteinG: 1, carbG: 1.5, fatG: 0.5 };
@@ -31,8 +32,18 @@ function countMinutesFromMidday({ wakeTime, sleepTime }: SleepSchedule, time: Lo
   return minutes < MINUTES_PER_DAY / 2 ? minutes : minutes - MINUTES_PER_DAY;
 }
 
+/**
+ * Returns the profile's meal times, so that moving a meal does not change which one is high-carb.
+ * Returns `mealTimes` for a day that kept the meal count of an earlier profile.
+ */
+function listScheduledTimes({ profile, mealTimes }: MealTargetsInput): readonly LocalTime[] {
+  const scheduledTimes = calculateMealTimes(profile);
+  return scheduledTimes.length === mealTimes.length ? scheduledTimes : mealTimes;
+}
+
 function findHighCarbMeal(input: MealTargetsInput): Pick<Meal, 'index' | 'trainingRole'> {
-  const { profile, date, mealTimes } = input;
+  const { profile, date } = input;
+  const mealTimes = listScheduledTimes(input);
   const mealOffsets = mealTimes.map((time) => countMinutesFromMidday(profile, time));
 
   if (!profile.trainingWeekdays.includes(getWeekdayIndex(date))) {
