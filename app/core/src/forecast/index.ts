@@ -1,7 +1,7 @@
 export * from './bodyComposition';
 export * from './checkIn';
 export * from './checkInEvaluation';
-export { getNextCheckInDate, isCheckInDue } from './checkInSchedule';
+export { isCheckInDue } from './checkInSchedule';
 export * from './dietBreak';
 export * from './dietWeek';
 export { KCAL_PER_KG } from './energyBalance';

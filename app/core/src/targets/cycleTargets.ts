@@ -4,9 +4,9 @@ import { KCAL_PER_GRAM } from '../foods/food';
 import type { MacroTargets } from '../plan/planDay';
 import { DEFAULT_WEEKLY_CYCLE, type DayType } from '../profile';
 
-export const PROTEIN_G_PER_KG = 2.2;
+const PROTEIN_G_PER_KG = 2.2;
 export const MIN_DAY_KCAL = 1200;
-export const MIN_CARB_G = 50;
+const MIN_CARB_G = 50;
 
 const KCAL_MULTIPLIER: Record<DayType, number> = { high: 1.1, medium: 1, low: 0.9 };
 const FAT_KCAL_SHARE: Record<DayType, number> = { high: 0.15, medium: 0.2, low: 0.25 };

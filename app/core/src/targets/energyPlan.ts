@@ -6,7 +6,7 @@ import { calculateBasalKcal, calculateMinHealthyWeightKg } from './bodyMetrics';
 import { calculateCycleTargets, MIN_DAY_KCAL, type DayTargets } from './cycleTargets';
 import { findDietBreak, hasTargetDatePassed } from './dietPhase';
 
-export const ADULT_AGE_YEARS = 18;
+const ADULT_AGE_YEARS = 18;
 const BASAL_FLOOR_MULTIPLIER = 1.1;
 
 /** Base calories as shares of maintenance. */
