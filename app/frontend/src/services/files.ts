@@ -15,6 +15,7 @@ export interface PickedFile {
 /** The share sheet and the file picker. Sharing also resolves when the user dismisses the sheet. */
 export interface Files {
   shareText(text: string): Promise<void>;
+  /** May resolve while the share sheet is still open. */
   shareFile(file: TextFile): Promise<void>;
   /** Resolves to null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;

@@ -2,11 +2,12 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { deviceFiles } from './files';
+import { deviceFiles, SHARE_TIMEOUT_MS } from './files';
 
 jest.mock('expo-document-picker');
 jest.mock('expo-file-system', () => jest.requireActual('./testing/memoryFileSystem'));
 jest.mock('expo-sharing');
+jest.useFakeTimers();
 
 async function shareCsv(text: string) {
   await deviceFiles.shareFile({ name: 'weights.csv', mimeType: 'text/csv', text });
@@ -30,6 +31,22 @@ test('shares the latest text when a file name is reused', async () => {
   const file = await shareCsv('second');
 
   expect(await file.text()).toBe('second');
+});
+
+test('resolves after the timeout when the share sheet reports no result', async () => {
+  jest.mocked(shareAsync).mockReturnValueOnce(new Promise(jest.fn()));
+  const onResolve = jest.fn();
+
+  void shareCsv('text').then(onResolve);
+  await jest.advanceTimersByTimeAsync(SHARE_TIMEOUT_MS);
+
+  expect(onResolve).toHaveBeenCalled();
+});
+
+test('rejects when the share sheet fails to open', async () => {
+  jest.mocked(shareAsync).mockRejectedValueOnce(new Error('No view controller'));
+
+  await expect(shareCsv('text')).rejects.toThrow('No view controller');
 });
 
 test('returns the original name and the size of a picked file', async () => {

@@ -10,6 +10,9 @@ const EXPORT_DIRECTORY_NAME = 'Exports';
 /** expo-document-picker copies a picked file to this cache subdirectory on both platforms. */
 const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 
+/** On iOS, `shareAsync` never settles if the user picks a destination and then cancels it. */
+export const SHARE_TIMEOUT_MS = 2000;
+
 export const deviceFiles: Files = {
   async shareText(text) {
     await Share.share({ message: text });
@@ -20,7 +23,10 @@ export const deviceFiles: Files = {
     const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, name);
     file.create({ intermediates: true, overwrite: true });
     file.write(text);
-    await shareAsync(file.uri, { mimeType, dialogTitle: name });
+    await Promise.race([
+      shareAsync(file.uri, { mimeType, dialogTitle: name }),
+      new Promise((resolve) => setTimeout(resolve, SHARE_TIMEOUT_MS)),
+    ]);
   },
 
   async pickFile() {

@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState } from 'react-native';
 
 import type { Network } from '../network';
 
@@ -7,8 +8,16 @@ export const deviceNetwork: Network = {
     function reportState({ isConnected }: NetworkState): void {
       listener(isConnected !== false);
     }
-    const subscription = addNetworkStateListener(reportState);
+
+    const subscriptions = [
+      addNetworkStateListener(reportState),
+      // Android reports no connection to an app whose background traffic it blocks, and sends no
+      // event when it unblocks the app.
+      AppState.addEventListener('change', (appState) => {
+        if (appState === 'active') void getNetworkStateAsync().then(reportState);
+      }),
+    ];
     void getNetworkStateAsync().then(reportState);
-    return () => subscription.remove();
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 };
