@@ -41,6 +41,11 @@ div:has(+ input[role='switch']) {
   background-color: #fff !important;
 }
 
+/* A phone draws no focus ring around an input. */
+.phone :is(input, textarea) {
+  outline: none;
+}
+
 /* A multiline input grows with its text, as on a phone. */
 textarea {
   field-sizing: content;

@@ -9,7 +9,7 @@ import round from 'lodash/round';
 import { useTranslation } from 'react-i18next';
 
 import type { Formatter } from './formatter';
-import { useFormatter } from '@/i18n/useFormatter';
+import { useFormatter } from './useFormatter';
 
 type Amount = Pick<FoodEntry, 'grams' | 'basisUnit'>;
 

@@ -51,7 +51,8 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
         <I18nextProvider i18n={i18n}>
           <FormatterProvider>
             <GestureHandlerRootView>
-              <KeyboardProvider>
+              {/* On iOS, preloading can show the keyboard over the splash screen. */}
+              <KeyboardProvider preload={false}>
                 <SettingsThemeProvider>{children}</SettingsThemeProvider>
               </KeyboardProvider>
             </GestureHandlerRootView>

@@ -3,10 +3,9 @@ import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 
 import { RecoveryScreen } from '@/components/recovery/RecoveryScreen';
-import { ToastHost, useTheme } from '@/components/ui';
+import { SheetProvider, ToastHost, useTheme } from '@/components/ui';
 import { ActivePlanContext, useActivePlanQuery } from '@/queries/activePlan';
 import { useRefetchDatabaseQueries } from '@/queries/database';
 import { useEntitlementQuery, useEntitlementSync } from '@/queries/entitlement';
@@ -55,9 +54,9 @@ export function RootLayout(): ReactNode {
   }
   return (
     <ActivePlanContext value={activePlan}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <RootStack hasProfile={activePlan !== null} />
-      </BottomSheetModalProvider>
+      </SheetProvider>
       <ToastHost />
     </ActivePlanContext>
   );

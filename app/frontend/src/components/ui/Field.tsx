@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { CONTROL_HEIGHT, RADIUS } from '@/constants/layout';
 
@@ -21,6 +21,11 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  useEffect(() => {
+    // Neither platform announces a view for its alert role.
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   return (
     <Column gap={6}>
       <Text variant="captionStrong" size={14}>

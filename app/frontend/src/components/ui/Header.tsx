@@ -9,6 +9,7 @@ import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
 import { Overline } from './Section';
 import { Text } from './Text';
+import { useTheme } from './theme';
 
 interface TabHeaderProps {
   title: string;
@@ -16,17 +17,22 @@ interface TabHeaderProps {
   actions?: ReactNode;
 }
 
+/** With large text, `overline` spans the full width, above `actions`. */
 export function TabHeader({ title, overline, actions }: TabHeaderProps): ReactNode {
+  const { isLargeText } = useTheme();
   return (
-    <Row gap={10}>
-      <Column fill>
-        <Overline>{overline}</Overline>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-      </Column>
-      {actions}
-    </Row>
+    <Column>
+      {isLargeText && <Overline>{overline}</Overline>}
+      <Row gap={10}>
+        <Column fill>
+          {!isLargeText && <Overline>{overline}</Overline>}
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+        </Column>
+        {actions}
+      </Row>
+    </Column>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type Role } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 
@@ -17,6 +17,8 @@ interface ListRowProps {
   iconColor?: ColorName;
   /** Defaults to a chevron when `onPress` is set. */
   trailing?: ReactNode;
+  /** The role of a row with `onPress`. Defaults to `button`. */
+  role?: Role;
   onPress?: () => void;
 }
 
@@ -26,6 +28,7 @@ export function ListRow({
   icon,
   iconColor,
   trailing,
+  role,
   onPress,
 }: ListRowProps): ReactNode {
   const { isLargeText } = useTheme();
@@ -43,7 +46,13 @@ export function ListRow({
       {trailing ?? (onPress && <Icon name="chevron-forward" color="textMuted" />)}
     </Row>
   );
-  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+  return onPress ? (
+    <Touchable role={role} onPress={onPress}>
+      {content}
+    </Touchable>
+  ) : (
+    content
+  );
 }
 
 const styles = StyleSheet.create({

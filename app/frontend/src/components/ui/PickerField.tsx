@@ -1,5 +1,4 @@
 import {
-  parseLocalDate,
   toInstant,
   toLocalDate,
   toLocalTime,
@@ -22,6 +21,9 @@ import { Touchable } from './Touchable';
 
 /** A date without a daylight saving transition, on which every wall-clock time exists. */
 const TIME_PICKER_DATE = '2027-01-20';
+
+/** Hermes and the native picker can disagree on a past UTC offset, which would shift midnight's date. */
+const DATE_PICKER_TIME = '12:00';
 
 interface PickerFieldProps extends FieldProps, Omit<DateTimePickerProps, 'title' | 'onCancel'> {
   /** Null until a value is chosen. */
@@ -93,6 +95,12 @@ interface DateFieldProps extends FieldProps {
   onChange: (date: LocalDate) => void;
 }
 
+/** For a date out of range, the iOS picker shows the nearest bound but reports no change. */
+function clampDate(date: LocalDate, minDate = date, maxDate = date): LocalDate {
+  if (date < minDate) return minDate;
+  return date > maxDate ? maxDate : date;
+}
+
 export function DateField({
   value,
   defaultDate,
@@ -106,9 +114,9 @@ export function DateField({
     <PickerField
       mode="date"
       formattedValue={value && formatDate(value, 'full')}
-      initialValue={parseLocalDate(value ?? defaultDate)}
-      minimumDate={minDate ? parseLocalDate(minDate) : undefined}
-      maximumDate={maxDate ? parseLocalDate(maxDate) : undefined}
+      initialValue={toInstant(clampDate(value ?? defaultDate, minDate, maxDate), DATE_PICKER_TIME)}
+      minimumDate={minDate ? toInstant(minDate, DATE_PICKER_TIME) : undefined}
+      maximumDate={maxDate ? toInstant(maxDate, DATE_PICKER_TIME) : undefined}
       onConfirm={(instant) => onChange(toLocalDate(instant))}
       {...fieldProps}
     />

@@ -5,15 +5,18 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { ConfirmationRequest } from '@/services/nativeControls';
 import { useServices } from '@/services/services';
 
+import { SheetContainer } from './SheetProvider';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { useBackButton } from './useBackButton';
@@ -64,7 +67,8 @@ function SheetModal({ title, header, onClose, children }: SheetModalProps): Reac
 
   useBackButton(onClose);
   useEffect(() => {
-    modalRef.current?.present();
+    // The modal avoids only a keyboard that opens after it.
+    void KeyboardController.dismiss().then(() => modalRef.current?.present());
     return () => Keyboard.dismiss();
   }, []);
 
@@ -85,6 +89,7 @@ function SheetModal({ title, header, onClose, children }: SheetModalProps): Reac
       enableContentPanningGesture={false}
       topInset={insets.top}
       maxDynamicContentSize={height - insets.top - SPACING.screen}
+      containerComponent={SheetContainer}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -93,8 +98,9 @@ function SheetModal({ title, header, onClose, children }: SheetModalProps): Reac
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
-          aria-modal
           aria-label={title}
+          // A flattened view would not receive VoiceOver's escape gesture.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.card }]}
         >
@@ -118,11 +124,13 @@ interface SheetProps extends SheetModalProps {
 }
 
 /**
- * A bottom sheet that is open while it is mounted. `children` render in a portal, outside the
- * screen's navigation and form contexts.
+ * A bottom sheet that is open while it is mounted and its screen is focused. `children` render in a
+ * portal, outside the screen's navigation and form contexts and one commit after their parent. The
+ * state of a controlled text input must therefore be read by a component inside `children`.
  */
 export function Sheet({ discardRequest, onClose, ...modalProps }: SheetProps): ReactNode {
   const { nativeControls } = useServices();
+  const isScreenFocused = useIsFocused();
   const [presentationCount, setPresentationCount] = useState(1);
 
   async function requestClose(): Promise<void> {
@@ -131,6 +139,8 @@ export function Sheet({ discardRequest, onClose, ...modalProps }: SheetProps): R
     else setPresentationCount((count) => count + 1);
   }
 
+  // A tapped reminder opens another screen, which the sheet would cover.
+  if (!isScreenFocused) return null;
   return <SheetModal key={presentationCount} onClose={requestClose} {...modalProps} />;
 }
 

@@ -15,7 +15,8 @@ export function Switch({ label, value, onChange }: SwitchProps): ReactNode {
   return (
     <NativeSwitch
       accessible
-      aria-label={label}
+      // Switch ignores aria-label on both platforms.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       thumbColor={colors.controlThumb}

@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { use, type ReactNode } from 'react';
+import { use, useState, type ReactNode, type RefCallback } from 'react';
 import {
   TextInput as NativeTextInput,
   StyleSheet,
@@ -12,7 +12,9 @@ import { IsInSheetContext } from './Sheet';
 import { useScaledFont, type FontProps } from './Text';
 import { useTheme } from './theme';
 
-export type TextInputProps = NativeTextInputProps & FontProps;
+export interface TextInputProps extends NativeTextInputProps, FontProps {
+  ref?: RefCallback<NativeTextInput | undefined>;
+}
 
 /** A themed input without a frame. Inside a `Sheet`, it keeps the sheet above the keyboard. */
 export function TextInput({
@@ -20,9 +22,13 @@ export function TextInput({
   size,
   color,
   style,
+  selectTextOnFocus,
+  onFocus,
+  onBlur,
   ...inputProps
 }: TextInputProps): ReactNode {
   const { colors, colorScheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
   const font = useScaledFont({ variant, size, color });
   // On iOS, lineHeight shifts single-line input text below the vertical center.
   const { lineHeight, ...fontStyle } = font.style;
@@ -33,6 +39,17 @@ export function TextInput({
       maxFontSizeMultiplier={font.maxFontSizeMultiplier}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accentText}
+      // Android selects the text again when a focused input is resized, so that the next
+      // keystroke would replace what was typed.
+      selectTextOnFocus={selectTextOnFocus && !isFocused}
+      onFocus={(event) => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setIsFocused(false);
+        onBlur?.(event);
+      }}
       style={[styles.input, fontStyle, style]}
       {...inputProps}
     />
@@ -40,11 +57,5 @@ export function TextInput({
 }
 
 const styles = StyleSheet.create({
-  input: {
-    minWidth: 0,
-    minHeight: MIN_TOUCH_SIZE,
-    padding: 0,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: { minWidth: 0, minHeight: MIN_TOUCH_SIZE, padding: 0 },
 });
