@@ -23,6 +23,8 @@ const BUILT_INS_MISSING_FROM_HERMES = [
   { object: 'Promise', property: 'withResolvers' },
   { object: 'AbortSignal', property: 'timeout' },
   { object: 'AbortSignal', property: 'any' },
+  { property: 'throwIfAborted' },
+  { object: 'crypto' },
   { property: 'formatRange' },
   { property: 'formatToParts' },
   ...[
