@@ -102,9 +102,12 @@ function* listStages(
     const hasRoom =
       usedKeys.length < VARIETY_FOOD_COUNT[group] && used.length < ROTATION_SIZE[mealType][group];
     if (hasRoom) return [...unused, ...used];
-    // The proteins that low days chose can all be too fatty for a high day.
-    const isMainProtein = mealType === 'main' && group === 'protein';
-    return isMainProtein && usedKeys.length < OPTIONAL_FOOD_COUNT ? [...used, ...unused] : used;
+    // The week's foods can all be too fatty for a main meal, which then takes a leaner protein or,
+    // beside the daily protein, a fat with a smaller minimum portion.
+    const leanerGroup = rules.needsDailyProtein ? 'fat' : 'protein';
+    const admitsNewFood =
+      mealType === 'main' && group === leanerGroup && usedKeys.length < OPTIONAL_FOOD_COUNT;
+    return admitsNewFood ? [...used, ...unused] : used;
   });
 
   // One new food, then any number.
