@@ -84,7 +84,7 @@ test('uses the brand owner if brand_name is empty', () => {
   expect(findFood('Diet Cola')?.brand).toBe('Fizzwell Beverage');
 });
 
-test('rejects an archive without a valid food', async () => {
+test('names why an archive has no valid food', async () => {
   const directory = createTemporaryDirectory({
     'food.csv': 'fdc_id,data_type,description\n1,survey_fndds_food,Oats',
     'food_nutrient.csv': 'fdc_id,nutrient_id,amount',
@@ -93,5 +93,7 @@ test('rejects an archive without a valid food', async () => {
     'measure_unit.csv': 'id,name',
   });
 
-  await expect(importFoods(() => Promise.resolve(directory))).rejects.toThrow('has no valid food');
+  await expect(importFoods(() => Promise.resolve(directory))).rejects.toThrow(
+    'has no valid food: missing energy or macro',
+  );
 });

@@ -77,7 +77,6 @@ async function importDataset(
     if (reason) onRejection(reason);
     else foods.push(createImportedFood(usdaFood, nutrients));
   }
-  if (foods.length === 0) throw new Error(`${archivePath} has no valid food.`);
   return foods;
 }
 
@@ -91,9 +90,14 @@ export async function importFoods(
   async function importArchive(dataset: UsdaDataset): Promise<ImportedFood[]> {
     const archivePath = await resolveArchive(dataset);
     onProgress?.(`Reading ${archivePath}`);
+    const reasons = new Set<RejectionReason>();
     const foods = await importDataset(archivePath, dataset, (reason) => {
+      reasons.add(reason);
       rejectionCounts[reason] = (rejectionCounts[reason] ?? 0) + 1;
     });
+    if (foods.length === 0) {
+      throw new Error(`${archivePath} has no valid food: ${[...reasons].join(', ') || 'no rows'}.`);
+    }
     onProgress?.(`  ${foods.length.toLocaleString('en-US')} valid foods`);
     return foods;
   }

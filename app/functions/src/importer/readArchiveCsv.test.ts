@@ -32,6 +32,7 @@ test.each([
   ['other columns in another order', 'description,data_type,fdc_id\n"Oats, raw",sample,1'],
   ['a byte order mark', '\ufeff"fdc_id","description"\n1,"Oats, raw"'],
   ['CRLF line endings', 'fdc_id,description\r\n1,"Oats, raw"\r\n'],
+  ['mixed line endings', 'fdc_id,description\r\n1,"Oats, raw"\n\n,\r\n'],
   ['blank rows', 'fdc_id,description\n\n1,"Oats, raw"\n  \n,\n'],
   ['a padded upper-case header', 'FDC_ID , Description\n1,"Oats, raw"'],
 ])('reads a file with %s', async (_variation, csv) => {
@@ -57,7 +58,9 @@ test('names a truncated archive', async () => {
 });
 
 test.each([
-  ['a missing column', 'fdc_id,name\n1,Oats', /food\.csv .*no column description/],
+  ['a missing column', 'fdc_id,name\n1,Oats', /food\.csv .*column description/],
+  ['another delimiter', 'fdc_id;description\n1;Oats', /comma-separated .*"fdc_id;description"/],
+  ['CR line endings', 'fdc_id,description\r1,Oats', /must end with LF or CRLF/],
   ['an empty file', '', /food\.csv .*the file is empty/],
   ['a truncated row', 'fdc_id,description\n1,Oats\n2', /row 3 .*expected 2 fields, found 1/],
   ['an invalid number', 'fdc_id,description\n"1,5",Oats', /row 2 .*fdc_id must be a number/],

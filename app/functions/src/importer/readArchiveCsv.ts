@@ -4,8 +4,11 @@ import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 
+import truncate from 'lodash/truncate';
 import Papa from 'papaparse';
 import yauzl from 'yauzl';
+
+const MAX_QUOTED_LENGTH = 60;
 
 const openZipFile = promisify<string, yauzl.Options, yauzl.ZipFile>(yauzl.open);
 
@@ -31,6 +34,8 @@ function parseCsv(stream: Readable, onFields: (fields: string[]) => void): Promi
   return new Promise((resolve, reject) => {
     Papa.parse<string[]>(stream.setEncoding('utf8'), {
       delimiter: ',',
+      // Fields are trimmed, so this also reads CRLF and mixed line endings.
+      newline: '\n',
       beforeFirstChunk: (text) => text.replace(Papa.BYTE_ORDER_MARK, ''),
       chunk: ({ data }) => data.forEach(onFields),
       complete: () => resolve(),
@@ -47,9 +52,17 @@ function createRowParser<Column extends string>(
   columns: readonly Column[],
 ): (fields: string[]) => Record<Column, string> {
   const header = headerFields.map((field) => field.trim().toLowerCase());
+  if (header.some((field) => field.includes('\r'))) {
+    throw new Error('lines must end with LF or CRLF, found CR');
+  }
   const missingColumns = columns.filter((column) => !header.includes(column));
   if (missingColumns.length > 0) {
-    throw new Error(`the comma-separated header has no column ${missingColumns.join(', ')}`);
+    const headerText = JSON.stringify(
+      truncate(headerFields.join(','), { length: MAX_QUOTED_LENGTH }),
+    );
+    throw new Error(
+      `the header has no comma-separated column ${missingColumns.join(', ')}, found ${headerText}`,
+    );
   }
   const indexedColumns = columns.map((column) => ({ column, index: header.indexOf(column) }));
   return (fields) => {
