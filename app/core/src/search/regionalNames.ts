@@ -1,4 +1,4 @@
-/** Regional names and alternative spellings of one or two words, each with the name USDA uses. */
+/** Regional and informal names and spellings of one or two words, each with the name USDA uses. */
 export const REGIONAL_NAMES: Readonly<Record<string, string>> = {
   aubergine: 'eggplant',
   barbeque: 'barbecue',
@@ -11,6 +11,7 @@ export const REGIONAL_NAMES: Readonly<Record<string, string>> = {
   catsup: 'ketchup',
   'chick pea': 'chickpea',
   chilli: 'chili',
+  choc: 'chocolate',
   cornflour: 'cornstarch',
   courgette: 'zucchini',
   donut: 'doughnut',
@@ -61,6 +62,7 @@ export const REGIONAL_NAMES: Readonly<Record<string, string>> = {
   swede: 'rutabaga',
   sweetcorn: 'sweet corn',
   tinned: 'canned',
+  veggie: 'vegetable',
   wholegrain: 'whole grain',
   wholemeal: 'whole wheat',
   yoghurt: 'yogurt',
