@@ -88,7 +88,7 @@ export async function downloadCatalog(firestore: Firestore, directory: string): 
   const manifest = await readDocument(MANIFEST_ID, manifestSchema);
   const filePath = path.join(directory, `macrocycle-catalog-${manifest.version}.sqlite`);
   if (!existsSync(filePath)) {
-    const compressed = Readable.from(readChunks(listChunkIds(manifest)));
+    const compressed = Readable.from(readChunks(listChunkIds(manifest)), { highWaterMark: 1 });
     await writeFileAtomically(filePath, compressed, createGunzip({ chunkSize: CHUNK_BYTE_COUNT }));
   }
   return filePath;

@@ -13,6 +13,8 @@ import { createSpeller } from './spellings';
 
 /** Bounds the work of one request. Later results are ignored. */
 const MAX_RESULT_COUNT = 1000;
+/** The file is already in memory, so a larger page cache would only copy it. */
+const PAGE_CACHE_KIB = 2000;
 
 const SELECT_FOODS = `
   SELECT id, name, brand, food_group AS "group", staple, kcal, protein, carb, fat,
@@ -31,19 +33,27 @@ export interface Catalog {
   searchFoods(request: FoodSearchRequest): Food[];
 }
 
+/** Lists each field, because object rest and spread here double the heap growth per request. */
 function convertRowToFood(row: FoodRow): Food {
-  const { staple, kcal, protein, carb, fat, servingDescription, servingGrams, ...fields } = row;
+  const { id, name, brand, group, kcal, protein, carb, fat, servingDescription, servingGrams } =
+    row;
   return {
-    ...fields,
-    staple: staple === 1,
+    id,
+    name,
+    brand,
+    group,
+    staple: row.staple === 1,
     per100g: { kcal, protein, carb, fat },
     serving:
       servingGrams === null ? null : { description: servingDescription, grams: servingGrams },
+    basisUnit: row.basisUnit,
+    preparationState: row.preparationState,
   };
 }
 
 export function openCatalog(source: string | Buffer): Catalog {
   const database = openCatalogDatabase(source);
+  database.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
   const selectByRank = database.prepare<[number], FoodRow>(`${SELECT_FOODS} WHERE static_rank = ?`);
   const selectByBarcode = database.prepare<[string], FoodRow>(`${SELECT_FOODS} WHERE barcode = ?`);
   const prepareRankSelect = memoize((kind: FoodKind) =>
