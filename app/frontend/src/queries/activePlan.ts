@@ -12,7 +12,8 @@ export function useActivePlanQuery(): UseQueryResult<ActivePlan | null> {
   return useDatabaseQuery({
     key: ['activePlan'],
     read: ensureCurrentWeek,
-    refetchInterval: CLOCK_POLL_INTERVAL_MS,
+    // A refetch without data clears `error`, which would remount the recovery screen.
+    refetchInterval: ({ state }) => state.data !== undefined && CLOCK_POLL_INTERVAL_MS,
     refetchOnWindowFocus: 'always',
   });
 }

@@ -1,5 +1,5 @@
 import { Tabs } from 'expo-router';
-import type { ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,8 @@ import { Icon, useTheme } from '@/components/ui';
 import { TEXT_VARIANTS } from '@/constants/typography';
 
 const TAB_BAR_HEIGHT = 60;
+/** The other tabs render in the background after this delay, so that they open at once. */
+const PRELOAD_DELAY_MS = 200;
 
 const TABS = [
   { routeName: 'index', titleKey: 'tabs.summary', icon: 'home' },
@@ -19,10 +21,18 @@ export function TabsLayout(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const [isLazy, setIsLazy] = useState(true);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => startTransition(() => setIsLazy(false)), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
+        lazy: isLazy,
         tabBarActiveTintColor: colors.accentText,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarAllowFontScaling: false,
