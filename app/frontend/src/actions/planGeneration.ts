@@ -84,9 +84,11 @@ export async function loadWeekDays(
   context: ActionContext,
   startDate: LocalDate,
 ): Promise<PlanDay[]> {
-  const { today } = await getActivePlan(context);
+  const activePlan = await findActivePlan(context);
+  if (!activePlan) return [];
+
   const endDate = getWeekEndDate(startDate);
-  const isNextWeek = endDate === addDays(getWeekEndDate(today), DAYS_PER_WEEK);
+  const isNextWeek = endDate === addDays(getWeekEndDate(activePlan.today), DAYS_PER_WEEK);
   if (isNextWeek) await ensureNextWeek(context);
   return readPlanDays(context.connection, startDate, endDate);
 }

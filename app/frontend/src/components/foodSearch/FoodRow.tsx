@@ -17,18 +17,18 @@ import { useFormatter } from '@/i18n/useFormatter';
 import { usePortionFormatter } from '@/i18n/usePortionFormatter';
 import { useActivePlan } from '@/queries/activePlan';
 
-/** The name of a staple with a star after its last word, or the name and brand of another food. */
-function FoodTitle({ food: { name, brand, staple } }: { food: Food }): ReactNode {
+/** A longer name gets the full width above the amount. */
+const MAX_INLINE_NAME_LENGTH = 24;
+
+/** The name, with a star after its last word if `food` is a staple. */
+function FoodTitle({ food: { name, staple } }: { food: Food }): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   if (!staple) {
     return (
-      <Column>
-        <Text variant="bodyStrong" numberOfLines={isLargeText ? undefined : 3}>
-          {name}
-        </Text>
-        <DetailsCaption details={[brand]} />
-      </Column>
+      <Text variant="bodyStrong" numberOfLines={isLargeText ? undefined : 3}>
+        {name}
+      </Text>
     );
   }
   return (
@@ -107,15 +107,20 @@ interface FoodRowProps {
 export function FoodRow({ food, slot }: FoodRowProps): ReactNode {
   const preview = slot && previewFood(slot, food);
   const grams = preview?.grams ?? getServingGrams(food);
+  const isNameLong = food.name.length > MAX_INLINE_NAME_LENGTH;
   return (
     <Row gap={12} align="flex-start">
       <FoodIcon foodId={food.id} group={food.group} />
       <Column fill gap={2}>
-        {/* Catalog names are long, so they take the full width above the amount. */}
-        {!food.staple && <FoodTitle food={food} />}
+        {isNameLong && <FoodTitle food={food} />}
         <Row>
           <Column fill>
-            {food.staple && <FoodTitle food={food} />}
+            {!isNameLong && <FoodTitle food={food} />}
+            {food.brand !== null && (
+              <Text variant="caption" color="textMuted" numberOfLines={1}>
+                {food.brand}
+              </Text>
+            )}
             <ServingCaption food={food} />
           </Column>
           <FoodAmount grams={grams} basisUnit={food.basisUnit} />

@@ -25,7 +25,7 @@ interface FoodPicker {
 /** Stores a picked food at `target`, then calls `onStored`. */
 export function useFoodPicker({ date, slot }: FoodTarget, onStored: () => void): FoodPicker {
   const { t } = useTranslation();
-  const { applyFood } = useApplyFood();
+  const applyFood = useApplyFood();
   const { logEntry } = useOffPlanActions(date, onStored);
   const [draft, setDraft] = useState<{ food: Food; entry: FoodEntry } | null>(null);
 

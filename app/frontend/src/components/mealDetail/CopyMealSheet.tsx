@@ -14,6 +14,7 @@ import {
   SegmentedControl,
   Sheet,
   Text,
+  useCooldown,
 } from '@/components/ui';
 import { useCopyMeal } from '@/queries/mealEdits';
 import { usePlanWeek } from '@/queries/plan';
@@ -33,6 +34,7 @@ function DestinationForm({
 }: CopyMealSheetProps & { days: PlanDay[] }): ReactNode {
   const { t } = useTranslation();
   const { mutate: copyMeal, isPending } = useCopyMeal();
+  const { isCoolingDown, startCooldown } = useCooldown();
   const showMealUndoToast = useMealUndoToast();
   const [dates, setDates] = useState<LocalDate[]>([]);
   const destinations = days.flatMap((day) =>
@@ -41,6 +43,7 @@ function DestinationForm({
   const areAllSelected = dates.length === destinations.length;
 
   function submitCopy(): void {
+    startCooldown();
     copyMeal({ source: meal, dates }, (revision) => {
       onClose();
       showMealUndoToast(t('mealDetail.copy.done', { count: revision.current.length }), revision);
@@ -69,7 +72,7 @@ function DestinationForm({
         />
         <Button
           label={t('mealDetail.copy.confirm', { count: dates.length })}
-          disabled={dates.length === 0 || isPending}
+          disabled={dates.length === 0 || isPending || isCoolingDown}
           onPress={submitCopy}
         />
       </ButtonRow>

@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner, Button, Column, showToast, Text } from '@/components/ui';
+import { Banner, Button, Column, showToast, Text, useCooldown } from '@/components/ui';
 import { usePortionFormatter } from '@/i18n/usePortionFormatter';
 import { useEditMeal } from '@/queries/plan';
 import { useMealUndoToast } from '@/queries/undo';
@@ -33,6 +33,7 @@ interface FitButtonProps {
 export function FitButton({ meal, variant }: FitButtonProps): ReactNode {
   const { t } = useTranslation();
   const { mutate: editMeal, isPending } = useEditMeal();
+  const { isCoolingDown, startCooldown } = useCooldown();
   const formatChange = useFormatChange();
   const showMealUndoToast = useMealUndoToast();
 
@@ -54,7 +55,7 @@ export function FitButton({ meal, variant }: FitButtonProps): ReactNode {
       variant={variant}
       icon={{ material: 'scale-balance' }}
       label={t('mealDetail.fit.action')}
-      disabled={isPending}
+      disabled={isPending || isCoolingDown}
       onPress={fitMeal}
     />
   );

@@ -134,12 +134,13 @@ describe('grams sheet', () => {
   });
 });
 
-test('"Fit to target" says what it changed', async () => {
-  await renderLunch(createStapleMeal({ [CHICKEN_ID]: 90, [RICE_ID]: 100, almonds: 5 }));
+test('"Fit to target" says what it changed, also after a double tap', async () => {
+  await renderLunch(createStapleMeal({ [CHICKEN_ID]: 90, [RICE_ID]: 320, almonds: 5 }));
 
   await pressButton('Fit to target');
+  await pressButton('Fit to target');
 
-  expect(screen.getByText(/^Fitted to target.*White rice: 100 g to 330 g/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Fitted to target.*White rice: 320 g to 330 g/)).toBeOnTheScreen();
 });
 
 test('Undo restores the last item of an emptied meal', async () => {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GapBadge, MacroBar, TrainingLabel } from '@/components/nutrition';
-import { Card, Column, Figure, Row } from '@/components/ui';
+import { Badge, Card, Column, Figure, Row } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 import { usePortionFormatter } from '@/i18n/usePortionFormatter';
 
@@ -24,7 +24,7 @@ export function MealTotalsCard({ meal, children }: MealTotalsCardProps): ReactNo
         <TrainingLabel meal={meal} />
         <Row wrap justify="space-between">
           <Figure size={40} value={formatNumber(gap.kcal)} unit={t('units.kcal')} />
-          <GapBadge gap={gap} />
+          {meal.skipped ? <Badge label={t('meals.skipped')} /> : <GapBadge gap={gap} />}
         </Row>
       </Column>
       {FOOD_GROUPS.map((macro) => (

@@ -11,7 +11,7 @@ export function GapBadge({ gap }: { gap: TargetGap }): ReactNode {
   const { formatNumber } = useFormatter();
   const { status, gapG } = gap.macros[gap.furthestMacro];
   if (gap.isOnTarget || status === 'onTarget') {
-    return <Badge color="success" icon="checkmark-circle" label={t('mealDetail.onTarget')} />;
+    return <Badge color="success" icon="checkmark-circle" label={t('nutrition.gap.onTarget')} />;
   }
   return (
     <Badge

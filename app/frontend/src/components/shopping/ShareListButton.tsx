@@ -7,7 +7,7 @@ import { Button, showToast } from '@/components/ui';
 import type { ShoppingList } from '@/queries/shoppingList';
 import { useServices } from '@/services/services';
 
-import { useShoppingAmounts } from './useShoppingAmounts';
+import { useFormatAmounts } from './useFormatAmounts';
 
 interface ShareListButtonProps {
   list: ShoppingList;
@@ -19,7 +19,7 @@ interface ShareListButtonProps {
 export function ShareListButton({ list, dateRange }: ShareListButtonProps): ReactNode {
   const { t } = useTranslation();
   const { files } = useServices();
-  const formatAmounts = useShoppingAmounts();
+  const formatAmounts = useFormatAmounts();
   const allItems = list.sections.flatMap(({ items }) => items);
 
   function isTicked({ key }: ShoppingItem): boolean {

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { FoodName } from '@/components/nutrition';
 import { CheckCircle, Column, Figure, Text, Touchable, useTheme } from '@/components/ui';
 
-import { useShoppingAmounts } from './useShoppingAmounts';
+import { useFormatAmounts } from './useFormatAmounts';
 
 interface ShoppingItemRowProps {
   item: ShoppingItem;
@@ -17,7 +17,7 @@ interface ShoppingItemRowProps {
 export function ShoppingItemRow({ item, isTicked, onChange }: ShoppingItemRowProps): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
-  const formatAmounts = useShoppingAmounts();
+  const formatAmounts = useFormatAmounts();
   const { primary, secondary } = formatAmounts(item);
   return (
     <Touchable

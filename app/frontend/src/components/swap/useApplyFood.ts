@@ -13,13 +13,10 @@ import { usePortionFormatter } from '@/i18n/usePortionFormatter';
 import { useApplyFoodMutation, useSetSwapOffer } from '@/queries/swaps';
 import { useMealUndoToast } from '@/queries/undo';
 
-interface ApplyFoodResult {
-  /** Swaps or adds `food` and offers Undo. The second call of a double tap is ignored. */
-  applyFood: (slot: MealSlot, food: Food, onSuccess: () => void) => void;
-  isPending: boolean;
-}
+type ApplyFood = (slot: MealSlot, food: Food, onSuccess: () => void) => void;
 
-export function useApplyFood(): ApplyFoodResult {
+/** Returns a function that swaps or adds `food`, once per double tap, and offers Undo. */
+export function useApplyFood(): ApplyFood {
   const { t } = useTranslation();
   const { formatAmount } = usePortionFormatter();
   const { mutate, isPending } = useApplyFoodMutation();
@@ -52,5 +49,5 @@ export function useApplyFood(): ApplyFoodResult {
     });
   }
 
-  return { applyFood, isPending };
+  return applyFood;
 }

@@ -1,7 +1,6 @@
 export const mealDetail = {
   foods: 'Foods',
   addItem: 'Add item',
-  onTarget: 'On target',
   swapped: 'Swapped to {{name}}, {{amount}}',
   added: 'Added {{name}}, {{amount}}',
   markNotEaten: 'Mark as not eaten',
@@ -9,7 +8,7 @@ export const mealDetail = {
   pastDay: 'This day has passed. Changes here correct what you ate.',
   notFound: {
     title: "This meal isn't in your plan",
-    description: 'Your plan may have changed since this link was made.',
+    description: 'Your meal times or number of meals may have changed.',
     action: 'See your meals',
   },
   empty: {

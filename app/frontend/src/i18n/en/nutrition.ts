@@ -5,7 +5,11 @@ export const nutrition = {
   macrosLabel: '{{protein}} g protein, {{carb}} g carbs, {{fat}} g fat',
   macroTarget: '/ {{target}} g',
   macroProgressLabel: '{{macro}}: {{total}} of {{target}} g',
-  gap: { short: '{{grams}} g {{macro}} short', over: '{{grams}} g {{macro}} over' },
+  gap: {
+    onTarget: 'On target',
+    short: '{{grams}} g {{macro}} short',
+    over: '{{grams}} g {{macro}} over',
+  },
   dayType: { high: 'High carb', medium: 'Medium carb', low: 'Low carb' },
   dayTypeDay: { high: 'High carb day', medium: 'Medium carb day', low: 'Low carb day' },
   dayTypeShort: { high: 'High', medium: 'Medium', low: 'Low' },

@@ -14,7 +14,7 @@ interface FormattedAmounts {
 }
 
 /** Returns a function that formats how much of an item to buy, in the user's units. */
-export function useShoppingAmounts(): (item: ShoppingItem) => FormattedAmounts {
+export function useFormatAmounts(): (item: ShoppingItem) => FormattedAmounts {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const { profile } = useActivePlan();
