@@ -105,17 +105,18 @@ interface FoodRowProps {
 
 /** A food with its macros per 100 g, the amount that the user would eat, and its effect. */
 export function FoodRow({ food, slot }: FoodRowProps): ReactNode {
+  const { isLargeText } = useTheme();
   const preview = slot && previewFood(slot, food);
   const grams = preview?.grams ?? getServingGrams(food);
-  const isNameLong = food.name.length > MAX_INLINE_NAME_LENGTH;
+  const isNameFullWidth = isLargeText || food.name.length > MAX_INLINE_NAME_LENGTH;
   return (
     <Row gap={12} align="flex-start">
       <FoodIcon foodId={food.id} group={food.group} />
       <Column fill gap={2}>
-        {isNameLong && <FoodTitle food={food} />}
+        {isNameFullWidth && <FoodTitle food={food} />}
         <Row>
           <Column fill>
-            {!isNameLong && <FoodTitle food={food} />}
+            {!isNameFullWidth && <FoodTitle food={food} />}
             {food.brand !== null && (
               <Text variant="caption" color="textMuted" numberOfLines={1}>
                 {food.brand}

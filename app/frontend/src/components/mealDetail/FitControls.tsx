@@ -38,6 +38,7 @@ export function FitButton({ meal, variant }: FitButtonProps): ReactNode {
   const showMealUndoToast = useMealUndoToast();
 
   function fitMeal(): void {
+    startCooldown();
     editMeal({ meal, edit: (storedMeal) => fitMealToTarget(storedMeal).meal }, (revision) => {
       const { changes } = fitMealToTarget(revision.previous);
       if (changes.length === 0) return showToast({ message: t('mealDetail.fit.unchanged') });

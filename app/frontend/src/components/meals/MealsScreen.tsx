@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LogFoodButton } from '@/components/offPlan/LogFoodButton';
 import { RebalancePrompt } from '@/components/offPlan/RebalancePrompt';
-import { EmptyState, IconButton, QueryContent, Screen, TabHeader } from '@/components/ui';
+import { EmptyState, IconButton, QueryContent, Screen, TabHeader, useTheme } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 import { useActivePlan } from '@/queries/activePlan';
 import { usePlanWeek } from '@/queries/plan';
@@ -19,17 +19,19 @@ import { WeekPager } from './WeekPager';
 function PlanBrowser({ today }: { today: LocalDate }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatter();
+  const { isLargeText } = useTheme();
   const scrollRef: ScrollRef = useRef(null);
   const selection = useDateSelection(today);
   const { selectedDate, selectDate } = selection;
   const weekQuery = usePlanWeek(selectedDate);
   const day = weekQuery.data?.find(({ date }) => date === selectedDate);
+  // The overline stays on one line, so that the week buttons do not move while a week loads.
   const overline = day
-    ? t('meals.dayOverline', {
+    ? t(isLargeText ? 'meals.shortDayOverline' : 'meals.dayOverline', {
         dayType: t(`nutrition.dayType.${day.dayType}`),
         kcal: formatNumber(day.kcal),
       })
-    : formatDate(selectedDate, 'full');
+    : formatDate(selectedDate, 'shortWeekdayMonthDay');
 
   const actions = (
     <>

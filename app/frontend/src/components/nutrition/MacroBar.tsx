@@ -31,7 +31,7 @@ export function MacroBar({ macro, totalG, targetG, gapText }: MacroBarProps): Re
       aria-label={gapText ? t('common.labelWithValue', { label, value: gapText }) : label}
       gap={4}
     >
-      <Row wrap align="baseline" justify="space-between" style={{ rowGap: 0 }}>
+      <Row wrap gap={4} align="baseline" justify="space-between" style={{ rowGap: 0 }}>
         <Text variant="captionStrong" size={14}>
           {name}
           {gapText ? <Text variant="caption" color="textMuted">{`  ${gapText}`}</Text> : null}

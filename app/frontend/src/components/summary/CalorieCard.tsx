@@ -49,7 +49,7 @@ export function CalorieCard({ day }: { day: PlanDay }): ReactNode {
           <DayTypeBadge dayType={day.dayType} />
           <Countdown />
         </Row>
-        <Row gap={18} wrap={isLargeText} justify="center">
+        <Row gap={14} wrap={isLargeText} justify="center">
           <ProgressRing
             fraction={isOnTarget ? 1 : eatenKcal / day.kcal}
             size={ringSize}

@@ -1,5 +1,6 @@
 export const meals = {
   dayOverline: '{{dayType}} · {{kcal}} kcal',
+  shortDayOverline: '{{kcal}} kcal',
   openMeal: 'Open {{mealName}}',
   eatAll: 'Eat all',
   eatAllLabel: 'Eat all of Meal {{number}}',

@@ -7,8 +7,8 @@ export const nutrition = {
   macroProgressLabel: '{{macro}}: {{total}} of {{target}} g',
   gap: {
     onTarget: 'On target',
-    short: '{{grams}} g {{macro}} short',
-    over: '{{grams}} g {{macro}} over',
+    short: '{{grams}}\u00a0g\u00a0{{macro}} short',
+    over: '{{grams}}\u00a0g\u00a0{{macro}} over',
   },
   dayType: { high: 'High carb', medium: 'Medium carb', low: 'Low carb' },
   dayTypeDay: { high: 'High carb day', medium: 'Medium carb day', low: 'Low carb day' },

@@ -24,7 +24,7 @@ export const shopping = {
   shareLine: '- {{food}}: {{amount}}',
   empty: {
     title: 'Nothing left to buy',
-    description: 'No meals are left to eat on these days.',
+    description: 'These days have no meals left to eat.',
     action: 'Shop for next week',
   },
 } as const;

@@ -8,7 +8,7 @@ export const summary = {
     event: 'to your event',
   },
   yourPlan: 'Your plan',
-  calorieStatus: { under: 'kcal left', over: 'kcal over', onTarget: 'kcal, on target' },
+  calorieStatus: { under: 'kcal left', over: 'kcal over', onTarget: 'on target' },
   nextMeal: {
     title: 'Next · Meal {{number}} of {{mealCount}}',
     openHint: 'Opens this meal',
