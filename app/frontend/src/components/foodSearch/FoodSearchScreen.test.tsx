@@ -157,14 +157,18 @@ test('the no-results state opens a quick-add under the typed name', async () => 
   expect(screen.getByLabelText('Name (optional)')).toHaveDisplayValue('Thai curry');
 });
 
-test('the staples toggle survives a restart', async () => {
+test('the staples toggle still filters the search after a restart', async () => {
   const services = await renderApp({ url: OFF_PLAN_URL });
   fireEvent(screen.getByRole('switch'), 'valueChange', true);
   await advanceTime();
 
   await restartApp(services, { url: OFF_PLAN_URL });
+  await searchFoods('kimchi');
 
-  expect(screen.getByRole('switch')).toBeChecked();
+  expect(services.foodCatalog.searchFoods).toHaveBeenCalledWith(
+    expect.objectContaining({ staple: true }),
+    expect.anything(),
+  );
 });
 
 test('a favorite from the results leads the suggestions', async () => {
