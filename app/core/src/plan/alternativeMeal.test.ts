@@ -95,3 +95,13 @@ test.each(listAlternatives(getMealAt(WEEK, 0, 2), 3))(
     expect(getMealAt(regenerateWeek(storeMeal(WEEK, meal)), 0, meal.index)).toEqual(meal);
   },
 );
+
+test("an alternative to the week's last chicken meal survives regeneration", () => {
+  const day = getDayAt(WEEK, 6);
+  const meal = getMealAt(WEEK, 6, 2);
+  const alternative = generateAlternativeMeal({ profile: createProfile(), day, mealId: meal.id });
+
+  const week = regenerateWeek(storeMeal(WEEK, alternative ?? meal), { today: day.date });
+
+  expect(getMealAt(week, 6, 2)).toEqual(alternative);
+});

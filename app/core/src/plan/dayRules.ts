@@ -41,7 +41,7 @@ function hasPowder(meal: Meal): boolean {
 }
 
 /** Returns the leanest main meal, which leaves the others for fattier proteins. */
-export function findDailyProteinMeal(dayMeals: readonly Meal[]): Meal | undefined {
+function findDailyProteinMeal(dayMeals: readonly Meal[]): Meal | undefined {
   const mainMeals = dayMeals.filter((meal) => getMealType(meal, dayMeals) === 'main');
   return minBy(mainMeals, (meal) => meal.fatG);
 }

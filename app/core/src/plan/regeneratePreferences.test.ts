@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { isFoodAllowed } from '../foods';
 import { addItem } from '../meals/editItems';
+import type { FoodPreferences } from '../profile';
 import { createProfile } from '../testing/createProfile';
 import {
   CHICKEN_ID,
@@ -70,12 +71,17 @@ describe('a new exclusion', () => {
   });
 });
 
-test('restores the original plan when a diet is lifted again', () => {
-  const veganWeek = regenerateWeek(WEEK, {
-    profile: createProfile({ foodPreferences: { diet: 'vegan' } }),
-  });
+test.each<Record<'original' | 'stricter', Partial<FoodPreferences>>>([
+  { original: {}, stricter: { diet: 'vegan' } },
+  { original: { diet: 'vegetarian' }, stricter: { diet: 'vegan' } },
+  { original: {}, stricter: { excludedFoodIds: [CHICKEN_ID] } },
+])('restores the plan of $original after $stricter is lifted', ({ original, stricter }) => {
+  const profile = createProfile({ foodPreferences: original });
+  const previousProfile = createProfile({ foodPreferences: stricter });
 
-  expect(regenerateWeek(veganWeek)).toEqual(WEEK);
+  const week = regenerateWeek(createGeneratedWeek(previousProfile), { profile, previousProfile });
+
+  expect(week).toEqual(createGeneratedWeek(profile));
 });
 
 test('leaves no uneaten excluded food under any preferences', () => {

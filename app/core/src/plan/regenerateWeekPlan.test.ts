@@ -151,6 +151,17 @@ describe('edits of one date', () => {
     expect(listFoodIds(getMealAt(week, 0, 2).items)).toEqual([CHICKEN_ID, 'almonds']);
   });
 
+  test.each([
+    { edit: { activity: 1.9 }, expectedTime: '15:00' },
+    { edit: { wakeTime: '07:00' }, expectedTime: '14:00' },
+  ] as const)('a meal moved to 15:00 is at $expectedTime after $edit', ({ edit, expectedTime }) => {
+    const storedDays = storeMeal(WEEK, { ...LUNCH, time: '15:00' });
+
+    const week = regenerateWeek(storedDays, { profile: createProfile(edit) });
+
+    expect(getMealAt(week, 0, 2).time).toBe(expectedTime);
+  });
+
   test('keeps a meal skipped', () => {
     const week = regenerateWeek(storeMeal(WEEK, { ...LUNCH, skipped: true }));
 

@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+
 import type { LocalDate } from '../calendar';
 import { hasEatenItem } from '../intake/intake';
 import type { Profile } from '../profile';
@@ -7,6 +9,7 @@ import type { Meal, MealItem, PlanDay } from './planDay';
 
 interface ScheduleDayInput {
   profile: Profile;
+  previousProfile: Profile;
   weightKg: number;
   date: LocalDate;
   today: LocalDate;
@@ -17,12 +20,16 @@ interface ScheduleDayInput {
 
 type MealTime = Pick<Meal, 'time' | 'isAfterMidnight'>;
 
-function listMealTimes(profile: Profile, storedDay: PlanDay | undefined): MealTime[] {
-  if (storedDay?.meals.some(hasEatenItem)) return storedDay.meals;
-  return calculateMealTimes(profile).map((time) => ({
-    time,
-    isAfterMidnight: time < profile.wakeTime,
-  }));
+/** A new schedule replaces the stored times, moved ones included, unless an item is eaten. */
+function listMealTimes({ profile, previousProfile, storedDay }: ScheduleDayInput): MealTime[] {
+  const scheduledTimes = calculateMealTimes(profile);
+  const keepsStoredTimes =
+    storedDay &&
+    (storedDay.meals.some(hasEatenItem) ||
+      isEqual(scheduledTimes, calculateMealTimes(previousProfile)));
+  return keepsStoredTimes
+    ? storedDay.meals
+    : scheduledTimes.map((time) => ({ time, isAfterMidnight: time < profile.wakeTime }));
 }
 
 function inheritSwaps(mealId: string, previousMeal: Meal | undefined): MealItem[] {
@@ -43,7 +50,7 @@ function inheritSwaps(mealId: string, previousMeal: Meal | undefined): MealItem[
 export function scheduleDay(input: ScheduleDayInput): PlanDay {
   const { profile, weightKg, date, today, storedDay, previousWeekDay } = input;
   const dayTargets = calculateDayTargets({ profile, weightKg, date });
-  const mealTimes = listMealTimes(profile, storedDay);
+  const mealTimes = listMealTimes(input);
   const mealTargets = splitMealTargets({
     profile,
     date,

@@ -3,9 +3,9 @@ import sortBy from 'lodash/sortBy';
 import { DAYS_PER_WEEK, getWeekdayIndex, listDates, type LocalDate } from '../calendar';
 import { isFoodAllowed } from '../foods';
 import { hasEatenItem } from '../intake/intake';
-import type { DayType, Profile } from '../profile';
+import { DIETS, type DayType, type FoodPreferences, type Profile } from '../profile';
 import { createCandidatePool, listItemCandidates, type CandidatePool } from './candidates';
-import { DAILY_PROTEIN_ID, findDailyProteinMeal, hasStaple } from './dayRules';
+import { DAILY_PROTEIN_ID } from './dayRules';
 import { removeExcludedItems } from './excludedItems';
 import { createMealDraft } from './mealDraft';
 import type { Meal, PlanDay } from './planDay';
@@ -25,6 +25,8 @@ export interface WeekPlanInput {
 }
 
 export interface RegenerationInput extends WeekPlanInput {
+  /** The profile before the edit that causes this regeneration, or else `profile`. */
+  previousProfile: Profile;
   /** The current plan date. It precedes `weekStartDate` when next week is generated early. */
   today: LocalDate;
   /** The stored days of this week, in any order. */
@@ -40,24 +42,11 @@ function recordFoods(usedKeys: readonly string[], meal: Meal, pool: CandidatePoo
   return usedKeys.filter((key) => !mealKeys.has(key)).concat(allowedKeys);
 }
 
-/**
- * Returns whether `days` were generated under preferences that have since been lifted, as when a
- * user tries the vegan diet and returns. The sign is that no day has the daily protein.
- */
-function isSelectionOutdated(days: readonly PlanDay[], { foodPreferences }: Profile): boolean {
+/** Returns whether the diet is less strict than before, or the daily protein is allowed again. */
+function isDietRelaxed(previous: FoodPreferences, current: FoodPreferences): boolean {
   return (
-    isFoodAllowed(DAILY_PROTEIN_ID, foodPreferences) &&
-    !days.some((day) =>
-      day.meals.some((meal) => !hasEatenItem(meal) && hasStaple(meal, DAILY_PROTEIN_ID)),
-    ) &&
-    days.some((day) => {
-      const meal = findDailyProteinMeal(day.meals);
-      return (
-        meal &&
-        !hasEatenItem(meal) &&
-        meal.items.some((item) => item.group === 'protein' && item.origin === 'generated')
-      );
-    })
+    DIETS.indexOf(current.diet) < DIETS.indexOf(previous.diet) ||
+    (isFoodAllowed(DAILY_PROTEIN_ID, current) && !isFoodAllowed(DAILY_PROTEIN_ID, previous))
   );
 }
 
@@ -101,7 +90,8 @@ function fillDays(
  * keep.
  */
 export function regenerateWeekPlan(input: RegenerationInput): PlanDay[] {
-  const { profile, weightKg, weekStartDate, today, previousWeekDays, preferredFoodIds } = input;
+  const { profile, previousProfile, weekStartDate, today, previousWeekDays, preferredFoodIds } =
+    input;
   const dates = listDates(weekStartDate, DAYS_PER_WEEK);
   const storedDays = dates.flatMap(
     (date) => input.storedDays.find((day) => day.date === date) ?? [],
@@ -115,11 +105,11 @@ export function regenerateWeekPlan(input: RegenerationInput): PlanDay[] {
       const previousWeekDay = previousWeekDays.find(
         (day) => getWeekdayIndex(day.date) === weekdayIndex,
       );
-      return scheduleDay({ profile, weightKg, date, today, storedDay, previousWeekDay });
+      return scheduleDay({ ...input, date, storedDay, previousWeekDay });
     });
 
   const pool = createCandidatePool(profile.foodPreferences, weekStartDate, preferredFoodIds);
-  const filledDays = isSelectionOutdated(scheduledDays, profile)
+  const filledDays = isDietRelaxed(previousProfile.foodPreferences, profile.foodPreferences)
     ? fillDays(scheduledDays.map(clearSelection), pastDays, pool)
     : fillDays(scheduledDays, storedDays, pool);
   return sortBy([...pastDays, ...filledDays], (day) => day.date);
@@ -129,6 +119,7 @@ export function regenerateWeekPlan(input: RegenerationInput): PlanDay[] {
 export function generateWeekPlan(input: WeekPlanInput): PlanDay[] {
   return regenerateWeekPlan({
     ...input,
+    previousProfile: input.profile,
     today: input.weekStartDate,
     storedDays: [],
     previousWeekDays: [],

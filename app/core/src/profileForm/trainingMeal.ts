@@ -9,6 +9,7 @@ export function findTrainingMeal({ profile, weightKg, date }: TargetsInput): Mea
   if (weekdayIndex === undefined) return undefined;
   const { meals } = scheduleDay({
     profile,
+    previousProfile: profile,
     weightKg,
     date: addDays(getWeekStartDate(date), weekdayIndex),
     today: date,

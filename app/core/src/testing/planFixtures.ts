@@ -33,6 +33,7 @@ export function regenerateWeek(
 ): PlanDay[] {
   return regenerateWeekPlan({
     profile: createProfile(),
+    previousProfile: createProfile(),
     weightKg: 85,
     weekStartDate: MONDAY,
     today: MONDAY,

@@ -6,6 +6,7 @@ import {
   regenerateWeekPlan,
   type LocalDate,
   type PlanDay,
+  type Profile,
 } from '@macrocycle/core';
 import difference from 'lodash/difference';
 
@@ -24,6 +25,7 @@ function readWeekDays(connection: SqlConnection, weekStartDate: LocalDate): Prom
 export async function generateWeek(
   context: ActionContext,
   weekStartDate: LocalDate,
+  previousProfile?: Profile,
 ): Promise<void> {
   const { connection } = context;
   const activePlan = await getActivePlan(context);
@@ -36,6 +38,7 @@ export async function generateWeek(
 
   const days = regenerateWeekPlan({
     ...activePlan,
+    previousProfile: previousProfile ?? activePlan.profile,
     weekStartDate,
     preferredFoodIds,
     storedDays,
@@ -47,14 +50,17 @@ export async function generateWeek(
   ]);
 }
 
-/** Regenerates the stored plan from today onward. */
-export async function regeneratePlan(context: ActionContext): Promise<void> {
+/** Regenerates the stored plan from today onward. A profile edit passes `previousProfile`. */
+export async function regeneratePlan(
+  context: ActionContext,
+  previousProfile?: Profile,
+): Promise<void> {
   const { today } = await getActivePlan(context);
   const weekStartDate = getWeekStartDate(today);
-  await generateWeek(context, weekStartDate);
+  await generateWeek(context, weekStartDate, previousProfile);
 
   const nextWeek = await readPlanWeek(context.connection, addDays(weekStartDate, DAYS_PER_WEEK));
-  if (nextWeek) await generateWeek(context, nextWeek.startDate);
+  if (nextWeek) await generateWeek(context, nextWeek.startDate, previousProfile);
 }
 
 /**

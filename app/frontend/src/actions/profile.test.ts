@@ -166,6 +166,14 @@ describe('editProfile', () => {
     expect(listItems(await readDays(TODAY)).filter((item) => item.eaten)).toEqual(expectedItems);
   });
 
+  test('serves chicken again after the diet is lifted', async () => {
+    await saveFields({ foodPreferences });
+
+    await saveFields({ foodPreferences: { ...foodPreferences, diet: 'any' } });
+
+    expect(listItems(await readDays(TOMORROW)).map(({ name }) => name)).toContain('Chicken breast');
+  });
+
   test('moves day types to their new weekdays', async () => {
     const { profile } = await readActivePlan();
 

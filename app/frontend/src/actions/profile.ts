@@ -9,14 +9,15 @@ import {
 import { writeProfile } from '@/db/profile';
 import { readSavedFoodsById } from '@/db/savedFoods';
 
-import { getActivePlan, type ActionContext } from './action';
+import { findActivePlan, getActivePlan, type ActionContext } from './action';
 import { regeneratePlan } from './planGeneration';
 import { logWeight } from './weightEntries';
 
 /** Stores `profile` and regenerates the plan from today onward. */
 export async function saveProfile(context: ActionContext, profile: Profile): Promise<void> {
+  const previousPlan = await findActivePlan(context);
   await writeProfile(context.connection, profile);
-  await regeneratePlan(context);
+  await regeneratePlan(context, previousPlan?.profile);
 }
 
 /** Saves the result of applying `edit` to the stored profile. */
@@ -39,7 +40,7 @@ export async function saveProfileAnswers(
   if (answers.weightKg !== weightKg) {
     await logWeight(context, { date: today, weightKg: answers.weightKg });
   }
-  await regeneratePlan(context);
+  await regeneratePlan(context, profile);
 }
 
 /** Returns the foods of `excludedFoodIds`, except those that have since been deleted. */

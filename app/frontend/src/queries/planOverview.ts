@@ -27,5 +27,5 @@ export function useGoalResult(): UseQueryResult<GoalResult | null> {
 }
 
 export function useRegeneratePlan(): ActionMutation<void> {
-  return useActionMutation(regeneratePlan);
+  return useActionMutation((context) => regeneratePlan(context));
 }
