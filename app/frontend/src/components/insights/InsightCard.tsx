@@ -23,14 +23,14 @@ export function InsightCard({ streak }: { streak: InsightStreak }): ReactNode {
   return (
     <Card accessible>
       <Row gap={12} align="flex-start">
-        {!isLargeText && <IconTile icon={icon} color={streak.isCurrent ? color : 'textMuted'} />}
+        {!isLargeText && <IconTile icon={icon} color={color} />}
         <Column fill gap={3}>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption" size={14} color="textMuted">
             {text}
           </Text>
           {footnote ? (
-            <Text variant="captionStrong" color={streak.isCurrent ? color : 'textMuted'}>
+            <Text variant="captionStrong" color={color}>
               {footnote}
             </Text>
           ) : null}

@@ -1,18 +1,19 @@
-import { selectLatestStreaks, type InsightStreak, type LocalDate } from '@macrocycle/core';
-import difference from 'lodash/difference';
+import type { InsightStreak, LocalDate } from '@macrocycle/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListRow, QueryContent, Section } from '@/components/ui';
+import { useActivePlan } from '@/queries/activePlan';
 import { useIsEntitled } from '@/queries/entitlement';
 import { useInsightStreaks } from '@/queries/insights';
 
+import { groupStreaks } from './groupStreaks';
 import { InsightCard } from './InsightCard';
 import { LockedInsightsCard } from './LockedInsightsCard';
 import { useInsightText } from './useInsightText';
 
 interface LatestInsightsProps {
-  /** Adds a list of the earlier insights from this date on. */
+  /** Lists every earlier insight from this date on, instead of only the latest. */
   historyStartDate?: LocalDate;
 }
 
@@ -26,25 +27,25 @@ function InsightList({
   historyStartDate,
 }: LatestInsightsProps & { streaks: InsightStreak[] }): ReactNode {
   const { t } = useTranslation();
-  if (streaks.length === 0) {
-    return (
-      <ListCard>
-        <ListRow
-          icon="bulb-outline"
-          title={t('insights.pending.title')}
-          subtitle={t('insights.pending.description')}
-        />
-      </ListCard>
-    );
-  }
-
-  const latestStreaks = selectLatestStreaks(streaks);
-  const earlierStreaks = historyStartDate
-    ? difference(streaks, latestStreaks).filter((streak) => streak.date >= historyStartDate)
-    : [];
+  const { profile, today } = useActivePlan();
+  const { dietStartDate } = profile;
+  const { currentStreaks, earlierStreaks } = groupStreaks(streaks, {
+    dietStartDate,
+    today,
+    historyStartDate,
+  });
   return (
     <>
-      {latestStreaks.map((streak) => (
+      {currentStreaks.length === 0 && (
+        <ListCard>
+          <ListRow
+            icon="bulb-outline"
+            title={t('insights.pending.title')}
+            subtitle={t('insights.pending.description')}
+          />
+        </ListCard>
+      )}
+      {currentStreaks.map((streak) => (
         <InsightCard key={streak.id} streak={streak} />
       ))}
       {earlierStreaks.length > 0 && (

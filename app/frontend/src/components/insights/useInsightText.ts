@@ -34,7 +34,7 @@ function selectMessageKey(insight: Insight, direction: WeightDirection): Insight
   return direction === 'loss' ? 'safeRate' : 'steady';
 }
 
-/** Words the figures of `streak` in the user's units. */
+/** Formats the figures of `streak` in the user's units. */
 export function useInsightText(streak: InsightStreak): InsightText {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatter();
@@ -56,12 +56,16 @@ export function useInsightText(streak: InsightStreak): InsightText {
     percent: formatNumber(streak.weeklyLossPct, 1),
   });
   const adherence = formatNumber(streak.adherencePct ?? 0);
-  const notes = [formatDates(), streak.isEarlyEstimate && t('insights.earlyEstimate')];
+  const isRateInsight = streak.kind !== 'adherence_low';
+  const notes = [
+    formatDates(),
+    isRateInsight && streak.isEarlyEstimate && t('insights.earlyEstimate'),
+  ];
   return {
     messageKey,
     title: t(`insights.messages.${messageKey}.title`),
     text: t(`insights.messages.${messageKey}.text`, { rate, adherence }),
-    figureText: streak.kind === 'adherence_low' ? t('insights.adherence', { adherence }) : rate,
+    figureText: isRateInsight ? rate : t('insights.adherence', { adherence }),
     footnote: compact(notes).join(t('common.separator')),
   };
 }
