@@ -16,17 +16,12 @@ export function ChatHeader({ remainingCount, hasMessages }: ChatHeaderProps): Re
   const { mutate: clearConversation } = useClearConversation();
 
   async function confirmClearing(): Promise<void> {
-    const isConfirmed = await nativeControls.requestConfirmation({
-      title: t('assistant.clear.title'),
-      message: t('assistant.clear.message'),
-      confirmLabel: t('assistant.clear.confirm'),
-      cancelLabel: t('common.cancel'),
-    });
-    if (isConfirmed) clearConversation();
+    const request = t('assistant.clearConfirmation', { returnObjects: true });
+    if (await nativeControls.requestConfirmation(request)) clearConversation();
   }
 
   const clearAction = {
-    title: t('assistant.clear.action'),
+    title: t('assistant.clear'),
     symbolName: 'trash',
     isDestructive: true,
     onPress: () => void confirmClearing(),

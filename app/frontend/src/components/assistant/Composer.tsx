@@ -54,12 +54,7 @@ export function Composer({ canSend, isLimitReached, onSend }: ComposerProps): Re
   // The input has no maxLength, which would silently truncate pasted text.
   const isTooLong = text.length > MAX_MESSAGE_LENGTH;
 
-  useDiscardGuard(text !== '', {
-    title: t('assistant.discard.title'),
-    message: t('assistant.discard.message'),
-    confirmLabel: t('assistant.discard.confirm'),
-    cancelLabel: t('assistant.discard.cancel'),
-  });
+  useDiscardGuard(text !== '', t('assistant.discard', { returnObjects: true }));
 
   return (
     <Column gap={8} style={styles.composer}>

@@ -72,7 +72,7 @@ function UnitsField(): ReactNode {
 
 function BirthDateField({ today }: { today: LocalDate }): ReactNode {
   const { t } = useTranslation();
-  const { value, error, setValue, validate } = useProfileField('birthDate');
+  const { value, error, setValue, validateField } = useProfileField('birthDate');
   return (
     <DateField
       label={t('profile.fields.birthDate')}
@@ -83,7 +83,7 @@ function BirthDateField({ today }: { today: LocalDate }): ReactNode {
       maxDate={getLatestBirthDate(today)}
       onChange={(date) => {
         setValue(date);
-        validate();
+        validateField();
       }}
     />
   );
@@ -98,7 +98,7 @@ interface MeasurementFieldProps {
 
 function MeasurementField({ name, unit, isOptional, parseText }: MeasurementFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { value, error, setValue, validate } = useProfileField(name);
+  const { value, error, setValue, validateField } = useProfileField(name);
   return (
     <NumberField
       label={t(`profile.fields.${name}`)}
@@ -108,7 +108,7 @@ function MeasurementField({ name, unit, isOptional, parseText }: MeasurementFiel
       error={error}
       value={value.text}
       onChangeText={(text) => setValue(parseText(text))}
-      onBlur={validate}
+      onBlur={validateField}
     />
   );
 }

@@ -11,14 +11,14 @@ import { useProfileField, useProfileValue } from './useProfileForm';
 export function HeightFields(): ReactNode {
   const { t } = useTranslation();
   const units = useProfileValue('units');
-  const { value, error, setValue, validate } = useProfileField('height');
+  const { value, error, setValue, validateField } = useProfileField('height');
 
   function getInputProps(part: keyof HeightText): Partial<ComponentProps<typeof NumberField>> {
     return {
       unit: t(`profile.unit.${part}`),
       value: value.text[part],
       onChangeText: (text) => setValue(parseHeightInput({ ...value.text, [part]: text }, units)),
-      onBlur: validate,
+      onBlur: validateField,
     };
   }
 

@@ -65,7 +65,7 @@ export function ScheduleFields(): ReactNode {
           value={wakeTime.value}
           onChange={(time) => {
             wakeTime.setValue(time);
-            sleepTime.validate();
+            sleepTime.validateField();
           }}
         />
         <TimeField
@@ -74,7 +74,7 @@ export function ScheduleFields(): ReactNode {
           value={sleepTime.value}
           onChange={(time) => {
             sleepTime.setValue(time);
-            sleepTime.validate();
+            sleepTime.validateField();
           }}
         />
       </FieldRow>

@@ -8,9 +8,8 @@ import {
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Button, Row } from '@/components/ui';
+import { Button, ButtonRow } from '@/components/ui';
 import { useWeightFormatter } from '@/i18n/useWeightFormatter';
 
 import { TargetOutlookCard } from './TargetOutlookCard';
@@ -28,12 +27,11 @@ export function TargetAdvice({ profile, weightKg, date }: TargetsInput): ReactNo
   return (
     <TargetOutlookCard outlook={outlook} weightKg={weightKg} units={units}>
       {(targetWeightKg !== null || targetDate !== null) && (
-        <Row wrap>
+        <ButtonRow>
           {targetWeightKg !== null && (
             <Button
               variant="secondary"
               isCompact
-              style={styles.button}
               label={t('profile.outlook.useWeight', { weight: formatWeight(targetWeightKg) })}
               onPress={() => {
                 const input = parseWeightInput(formatWeightValue(targetWeightKg), units);
@@ -45,17 +43,12 @@ export function TargetAdvice({ profile, weightKg, date }: TargetsInput): ReactNo
             <Button
               variant="secondary"
               isCompact
-              style={styles.button}
               label={t('profile.outlook.useDate')}
               onPress={() => setValue('targetDate', targetDate, { shouldDirty: true })}
             />
           )}
-        </Row>
+        </ButtonRow>
       )}
     </TargetOutlookCard>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
-});

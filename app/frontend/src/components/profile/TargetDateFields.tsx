@@ -21,12 +21,12 @@ export function TargetDateFields({ today }: { today: LocalDate }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const goal = useProfileValue('goal');
-  const { value, error, setValue, validate } = useProfileField('targetDate');
+  const { value, error, setValue, validateField } = useProfileField('targetDate');
   if (goal === 'health') return null;
 
   function selectDate(date: LocalDate): void {
     setValue(date);
-    validate();
+    validateField();
   }
 
   return (

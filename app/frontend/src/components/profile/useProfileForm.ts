@@ -40,7 +40,7 @@ interface ProfileField<Value> {
   error: string | undefined;
   /** Also validates every invalid field again, because one field can correct another's error. */
   setValue: (value: Value) => void;
-  validate: () => void;
+  validateField: () => void;
 }
 
 export function useProfileField<Name extends ProfileFieldName>(
@@ -56,7 +56,7 @@ export function useProfileField<Name extends ProfileFieldName>(
       field.onChange(value);
       void trigger(FIELD_NAMES.filter((fieldName) => getFieldState(fieldName).invalid));
     },
-    validate: () => void trigger(name),
+    validateField: () => void trigger(name),
   };
 }
 

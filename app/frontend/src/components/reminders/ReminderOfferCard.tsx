@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 
-import { Button, Card, ListRow, Row, showToast } from '@/components/ui';
+import { Button, ButtonRow, Card, ListRow, showToast } from '@/components/ui';
 import { useRequestNotificationPermission } from '@/queries/reminders';
 import { useSettings, useUpdateSettings } from '@/queries/settings';
 import type { PermissionAnswer } from '@/services/permission';
@@ -40,11 +40,10 @@ export function ReminderOfferCard(): ReactNode {
         title={t('reminders.offer.title')}
         subtitle={t('reminders.offer.description')}
       />
-      <Row wrap>
+      <ButtonRow>
         <Button
           variant="secondary"
           isCompact
-          style={styles.button}
           label={t('reminders.offer.decline')}
           onPress={() => updateSettings.mutate({ hasAnsweredReminderOffer: true })}
         />
@@ -52,16 +51,14 @@ export function ReminderOfferCard(): ReactNode {
           variant="secondary"
           icon="checkmark"
           isCompact
-          style={styles.button}
           label={t('reminders.offer.accept')}
           onPress={acceptOffer}
         />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 4 },
-  button: { flexGrow: 1 },
 });

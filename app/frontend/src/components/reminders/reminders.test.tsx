@@ -153,7 +153,7 @@ test('a profile save concurrent with a resume leaves one notification per meal',
   expect(tuesdayTitles).toEqual(['Meal 1 at 06:30', 'Meal 2 at 10:30', 'Meal 3 at 14:30']);
 });
 
-describe('after a flight from London to New York', () => {
+describe('after a time zone change from London to New York', () => {
   async function resumeInNewYork() {
     setTimeZone('Europe/London');
     const services = await renderWithReminders({ now: new Date(`${MONDAY}T05:00Z`) });

@@ -34,7 +34,7 @@ function PlanRow(): ReactNode {
   );
 }
 
-function FoodPreferencesRow(): ReactNode {
+function RestrictionsRow(): ReactNode {
   const { t } = useTranslation();
   const { diet, exclusions, excludedFoodIds } = useActivePlan().profile.foodPreferences;
   const excludedCount = exclusions.length + excludedFoodIds.length;
@@ -82,7 +82,7 @@ export function DietSection(): ReactNode {
     <Section title={t('settings.plan.section')}>
       <ListCard>
         <PlanRow />
-        <FoodPreferencesRow />
+        <RestrictionsRow />
         <TrainingRow />
       </ListCard>
     </Section>

@@ -2,18 +2,8 @@ import { isWeightOutdated, type WeightEntry } from '@macrocycle/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  Column,
-  IconCircle,
-  IconTile,
-  ListCard,
-  ListRow,
-  Row,
-  Text,
-  useTheme,
-} from '@/components/ui';
+import { Button, Card, IconCircle, ListCard, ListRow } from '@/components/ui';
+import { IconHeading } from '@/components/yourPlan/cardParts';
 import { useFormatter } from '@/i18n/useFormatter';
 import { useWeightFormatter } from '@/i18n/useWeightFormatter';
 import { useActivePlan } from '@/queries/activePlan';
@@ -28,20 +18,15 @@ interface PromptProps {
 
 function OutdatedWeightPrompt({ onPress }: PromptProps): ReactNode {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
   const { profile, weightKg } = useActivePlan();
   const { formatWeight } = useWeightFormatter(profile.units);
   return (
     <Card isHighlighted>
-      <Row gap={12} align="flex-start">
-        {!isLargeText && <IconTile icon={SCALE_ICON} />}
-        <Column fill gap={3}>
-          <Text variant="bodyStrong">{t('weight.weighIn.outdatedTitle')}</Text>
-          <Text variant="caption" size={14} color="textMuted">
-            {t('weight.weighIn.outdated', { weight: formatWeight(weightKg) })}
-          </Text>
-        </Column>
-      </Row>
+      <IconHeading
+        icon={SCALE_ICON}
+        title={t('weight.weighIn.outdatedTitle')}
+        description={t('weight.weighIn.outdated', { weight: formatWeight(weightKg) })}
+      />
       <Button variant="secondary" isCompact icon="add" label={t('weight.log')} onPress={onPress} />
     </Card>
   );

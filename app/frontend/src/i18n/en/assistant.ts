@@ -28,16 +28,17 @@ export const assistant = {
   limitReached: "You've used today's {{limit}} messages. You can ask again after midnight.",
   serverLimitReached: 'This subscription has reached its daily limit. Try again tomorrow.',
   menu: 'Conversation options',
-  clear: {
-    action: 'Clear conversation',
+  clear: 'Clear conversation',
+  clearConfirmation: {
     title: 'Clear this conversation?',
     message: "Every message is deleted from this phone. This can't be undone.",
-    confirm: 'Clear',
+    confirmLabel: 'Clear',
+    cancelLabel: 'Cancel',
   },
   discard: {
     title: 'Discard your message?',
     message: "You haven't sent it yet.",
-    confirm: 'Discard',
-    cancel: 'Keep writing',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep writing',
   },
 } as const;

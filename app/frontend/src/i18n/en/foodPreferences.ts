@@ -2,7 +2,7 @@ export const foodPreferences = {
   title: 'Food preferences',
   description:
     "Foods that you rule out are replaced in every meal you haven't eaten yet, next week's too.",
-  noRestrictions: 'Optional: your diet and foods to leave out',
+  noRestrictions: 'Optional: diet and foods to skip',
   without: 'No {{name}}',
   dietTitle: 'Diet',
   diet: { any: 'Anything', pescatarian: 'Pescatarian', vegetarian: 'Vegetarian', vegan: 'Vegan' },
