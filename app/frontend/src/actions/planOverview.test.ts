@@ -30,6 +30,12 @@ test('the goal result reads start and final weights that are older than the late
   expect(result).toMatchObject({ startWeightKg: 90, finalWeightKg: 85 });
 });
 
+test("on the target date, yesterday's weigh-in gives no goal result", async () => {
+  const database = await createLongHistory({ targetDate: addDays(MONDAY, ENTRY_COUNT) });
+
+  expect(await runAction(database, findGoalResult, undefined, NOW)).toBeNull();
+});
+
 test('the lean mass reads a weigh-in that is older than the latest entries', async () => {
   const database = await createLongHistory({ bodyFatPct: 20, bodyFatDate: MONDAY });
 

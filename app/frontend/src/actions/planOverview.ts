@@ -17,7 +17,7 @@ import unionBy from 'lodash/unionBy';
 
 import { readCheckInsFrom } from '@/db/checkIns';
 import { readPlanDays } from '@/db/plan';
-import { readLatestWeightEntries, readWeightPeriod } from '@/db/weightEntries';
+import { readLatestWeightEntries, readWeightEntry, readWeightPeriod } from '@/db/weightEntries';
 
 import { findActivePlan, getActivePlan, type ActionContext } from './action';
 
@@ -55,7 +55,10 @@ export async function getPlanOverview(context: ActionContext): Promise<PlanOverv
   return calculatePlanOverview(await readPlanOverviewInput(context));
 }
 
-/** Returns null before the target date, and if no weigh-in lies near it. */
+/**
+ * Returns null until the target date has a weigh-in. Once that date has passed, the nearest weigh-in
+ * within `MAX_FINAL_ENTRY_DISTANCE_DAYS` also gives a result.
+ */
 export async function findGoalResult(context: ActionContext): Promise<GoalResult | null> {
   const { connection } = context;
   // Summary refetches this once more after all data is deleted.
@@ -64,6 +67,8 @@ export async function findGoalResult(context: ActionContext): Promise<GoalResult
   if (!targetDate) return null;
 
   const { profile, today } = activePlan;
+  if (today === targetDate && !(await readWeightEntry(connection, today))) return null;
+
   const startEntries = await readWeightPeriod(connection, profile.dietStartDate);
   const finalEntries = await readWeightPeriod(
     connection,

@@ -1,4 +1,11 @@
-import { getDietWeek, getWeightDirection, type GoalResult, type LocalDate } from '@macrocycle/core';
+import {
+  countDaysBetween,
+  getDietWeek,
+  getWeightDirection,
+  MAX_FINAL_ENTRY_DISTANCE_DAYS,
+  type GoalResult,
+  type LocalDate,
+} from '@macrocycle/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,23 +57,20 @@ export function GoalResultCard({ targetDate }: { targetDate: LocalDate }): React
   const goal = profile.goal === 'competition' ? 'competition' : 'event';
   const date = formatPlanDate(targetDate);
   const { weekNumber: count } = getDietWeek(profile, targetDate);
-  const heading = isTargetDay
-    ? {
-        title: t(`goalResult.targetDay.title.${goal}`),
-        description: t('goalResult.targetDay.description'),
-      }
-    : {
-        title: t(`goalResult.afterTargetDay.title.${goal}`),
-        description: t('goalResult.afterTargetDay.description', { count, date }),
-      };
+  const phase = isTargetDay ? 'targetDay' : 'afterTargetDay';
+  const isTodayNearTarget = countDaysBetween(targetDate, today) <= MAX_FINAL_ENTRY_DISTANCE_DAYS;
 
   return (
     <Card isHighlighted>
-      <IconHeading icon={getTargetDateIcon(goal)} {...heading} />
+      <IconHeading
+        icon={getTargetDateIcon(goal)}
+        title={t(`goalResult.${phase}.title.${goal}`)}
+        description={t(`goalResult.${phase}.description`, { count, date })}
+      />
       {result && <ResultFigures result={result} />}
       {result === null && (
         <>
-          <Text size={15}>{t('goalResult.noFinalWeight', { date })}</Text>
+          <Text size={15}>{t(`goalResult.${phase}.noFinalWeight`, { date })}</Text>
           <Button
             variant="secondary"
             isCompact
@@ -82,7 +86,12 @@ export function GoalResultCard({ targetDate }: { targetDate: LocalDate }): React
           onPress={() => router.navigate('/profile')}
         />
       )}
-      {isSheetOpen && <LogWeightSheet onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <LogWeightSheet
+          initialDate={isTodayNearTarget ? today : targetDate}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </Card>
   );
 }

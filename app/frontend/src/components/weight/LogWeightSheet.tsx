@@ -1,4 +1,4 @@
-import { getMaxWeightDate, type WeightEntry } from '@macrocycle/core';
+import { getMaxWeightDate, type LocalDate, type WeightEntry } from '@macrocycle/core';
 import type { ReactNode } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,10 +17,12 @@ import { WeightField } from './WeightField';
 interface LogWeightSheetProps {
   /** The entry to edit or delete. Omitted for a new one. */
   entry?: WeightEntry;
+  /** The prefilled date of a new entry. Defaults to today. */
+  initialDate?: LocalDate;
   onClose: () => void;
 }
 
-export function LogWeightSheet({ entry, onClose }: LogWeightSheetProps): ReactNode {
+export function LogWeightSheet({ entry, initialDate, onClose }: LogWeightSheetProps): ReactNode {
   const { t } = useTranslation();
   const { profile, today } = useActivePlan();
   const now = useCurrentTime();
@@ -29,7 +31,7 @@ export function LogWeightSheet({ entry, onClose }: LogWeightSheetProps): ReactNo
   const deleteMutation = useDeleteWeightEntry();
   const showChangeToast = useWeightChangeToast();
 
-  const { control, handleSubmit } = useWeightForm(entry);
+  const { control, handleSubmit } = useWeightForm(entry, initialDate ?? today);
   const { isDirty } = useFormState({ control });
   const date = useController({ control, name: 'date' });
   const { data: entryOnDate } = useWeightEntry(date.field.value);

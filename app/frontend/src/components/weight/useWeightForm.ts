@@ -24,11 +24,11 @@ interface WeightFormValues {
 
 export type WeightForm = UseFormReturn<WeightFormValues, unknown, WeightInput>;
 
-/** Returns a form that starts with `entry`, or else with today and the current weight. */
-export function useWeightForm(entry?: WeightEntry): WeightForm {
+/** Returns a form that starts with `entry`, or else with `initialDate` and the current weight. */
+export function useWeightForm(entry: WeightEntry | undefined, initialDate: LocalDate): WeightForm {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const { profile, today, weightKg } = useActivePlan();
+  const { profile, weightKg } = useActivePlan();
 
   const { min, max } = getDisplayWeightRange(profile.units);
   const rangeError = t('profile.errors.weightOutOfRange', {
@@ -56,7 +56,7 @@ export function useWeightForm(entry?: WeightEntry): WeightForm {
   return useForm({
     resolver: zodResolver(schema),
     defaultValues: {
-      date: entry?.date ?? today,
+      date: entry?.date ?? initialDate,
       weight: formatWeightInput(entry?.weightKg ?? weightKg, profile.units, formatNumber),
     },
   });
