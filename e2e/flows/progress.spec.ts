@@ -35,13 +35,17 @@ test('a sideways drag on a chart selects a day, and a vertical drag scrolls', as
   await expect(page.getByRole('radio', { name: '7 days' })).not.toBeInViewport();
 });
 
-test('the history edits a weigh-in, deletes it and restores it', async ({ page, openApp }) => {
+test('the history logs a weigh-in without a tap on the field, deletes it and restores it', async ({
+  page,
+  openApp,
+}) => {
   await openApp({ path: '/progress', scenario: ONE_WEEK });
   await page.getByRole('button', { name: 'Weight history' }).click();
-  const row = page.getByRole('button', { name: /^Sun, Mar 7/ });
+  const row = page.getByRole('button', { name: /^Mon, Mar 8/ });
 
-  await row.click();
-  await page.getByRole('textbox', { name: 'Weight' }).fill('81,2');
+  await page.getByRole('button', { name: 'Log weight' }).click();
+  await expect(page.getByRole('textbox', { name: 'Weight' })).toBeFocused();
+  await page.keyboard.type('81,2');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
 

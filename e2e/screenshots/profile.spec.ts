@@ -1,3 +1,5 @@
+import { BEHIND_PACE } from '@/testing/planScenarios';
+
 import { expect, FIRST_DAY, test } from '../support/fixtures';
 import { selectOption } from '../support/profileForm';
 
@@ -50,4 +52,10 @@ test('Training', async ({ page, openApp, captureScreen }) => {
     await page.getByRole('checkbox', { name }).click();
   }
   await captureScreen('training');
+});
+
+test('Edit profile with a weight trend', async ({ page, openApp, captureScreen }) => {
+  await openApp({ path: '/profile', scenario: BEHIND_PACE });
+  await page.getByText('Estimated from your weight trend.').scrollIntoViewIfNeeded();
+  await captureScreen('profile-trend-forecast');
 });

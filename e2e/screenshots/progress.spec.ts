@@ -93,3 +93,11 @@ test('The weigh-in prompts', async ({ page, openApp, captureScreen }) => {
   await page.getByRole('radio', { name: '7 days' }).click();
   await captureScreen('progress-after-absence');
 });
+
+test('Progress after a diet break', async ({ page, openApp, captureScreen }) => {
+  const scenario = { ...FIRST_DAY, elapsedDayCount: 21, weeklyLossKg: 0.5, adherenceShare: 1 };
+  const profile = { dietBreakStartDates: ['2027-03-01'] };
+  await openApp({ path: '/progress', scenario: { ...scenario, profile } });
+  await page.getByText(/leaves out your diet break/).waitFor();
+  await captureScreen('progress-diet-break');
+});

@@ -109,7 +109,7 @@ test('Your plan after its weigh-in is corrected', async ({ page, openApp, captur
     path: '/weight-history',
     scenario: { ...FIRST_DAY, elapsedDayCount: 8, weeklyLossKg: 3 },
   });
-  await page.getByRole('button', { name: /^Sun, Mar 7/ }).click();
+  await page.getByRole('button', { name: /Mar 7/ }).click();
   await page.getByRole('textbox', { name: 'Weight' }).fill('80');
   await page.getByRole('button', { name: 'Save' }).click();
   await waitForToastTimeout(page);

@@ -1,9 +1,14 @@
-import type { GoalResult, PlanBasis, PlanOverview } from '@macrocycle/core';
+import type { GoalResult, PlanBasis, PlanOverview, PlanOverviewInput } from '@macrocycle/core';
 import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { regeneratePlan } from '@/actions/planGeneration';
-import { findGoalResult, findPlanBasis, getPlanOverview } from '@/actions/planOverview';
+import {
+  findGoalResult,
+  findPlanBasis,
+  getPlanOverview,
+  readPlanOverviewInput,
+} from '@/actions/planOverview';
 
 import { useActionMutation, useDatabaseQuery, type ActionMutation } from './database';
 
@@ -20,6 +25,10 @@ export function usePlanBasis(): UseQueryResult<PlanBasis | null> {
 export function usePlanOverview(): UseQueryResult<PlanOverview> {
   // A cached overview could describe an earlier profile than that of useActivePlan.
   return useDatabaseQuery({ key: ['planOverview'], read: getPlanOverview, gcTime: 0 });
+}
+
+export function usePlanOverviewInput(): UseQueryResult<PlanOverviewInput> {
+  return useDatabaseQuery({ key: ['planOverviewInput'], read: readPlanOverviewInput });
 }
 
 export function useGoalResult(): UseQueryResult<GoalResult | null> {

@@ -28,12 +28,12 @@ const ADVICE_BY_OUTCOME: Record<CheckInOutcome, Advice[]> = {
     { key: 'changeFoods', icon: 'restaurant-outline', href: '/food-preferences' },
   ],
   atCalorieFloor: [
-    { key: 'addActivity', icon: 'walk-outline', href: '/profile' },
+    { key: 'addActivity', icon: 'walk-outline', href: '/profile?tab=activity' },
     { key: 'moveDate', icon: 'calendar-outline', href: '/profile', needsTargetDate: true },
   ],
 };
 
-/** What the user can do when a calorie change is no remedy. Renders nothing for other outcomes. */
+/** The advice for an `outcome` that a calorie change cannot correct. Renders nothing for other outcomes. */
 export function AdviceList({ outcome }: { outcome: CheckInOutcome }): ReactNode {
   const { t } = useTranslation();
   const hasTargetDate = isFatLossGoal(useActivePlan().profile.goal);

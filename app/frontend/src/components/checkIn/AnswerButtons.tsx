@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui';
+import { Button, ButtonRow } from '@/components/ui';
 import { useSaveCheckInAnswer } from '@/queries/checkIns';
 
 import { useCheckInToast } from './useCheckInToast';
@@ -30,22 +30,22 @@ export function AnswerButtons({ evaluation, onLogWeight }: AnswerButtonsProps): 
   const declineProps = { disabled: isPending, onPress: () => submitAnswer(false) };
   if (evaluation.proposal) {
     return (
-      <>
+      <ButtonRow>
+        <Button variant="secondary" label={t('checkIn.decline')} {...declineProps} />
         <Button
           label={t('checkIn.accept')}
           disabled={isPending}
           onPress={() => submitAnswer(true)}
         />
-        <Button variant="secondary" label={t('checkIn.decline')} {...declineProps} />
-      </>
+      </ButtonRow>
     );
   }
   if (evaluation.outcome === 'tooFewWeighIns') {
     return (
-      <>
-        <Button icon="add" label={t('weight.log')} onPress={onLogWeight} />
+      <ButtonRow>
         <Button variant="secondary" label={t('checkIn.skip')} {...declineProps} />
-      </>
+        <Button icon="add" label={t('weight.log')} onPress={onLogWeight} />
+      </ButtonRow>
     );
   }
   return <Button label={t('common.done')} {...declineProps} />;

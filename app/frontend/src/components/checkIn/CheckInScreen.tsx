@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { CheckInReview } from '@/actions/checkIns';
 import { Column, EmptyState, QueryContent, Screen, StackHeader, Text } from '@/components/ui';
 import { LogWeightSheet } from '@/components/weight/LogWeightSheet';
+import { CardNote } from '@/components/yourPlan/cardParts';
 import { CHECK_IN_ICON } from '@/components/yourPlan/icons';
 import { OutdatedWeekBanner } from '@/components/yourPlan/OutdatedWeekBanner';
 import { usePlanText } from '@/components/yourPlan/usePlanText';
@@ -61,7 +62,12 @@ function ReviewContent({ review }: { review: CheckInReview }): ReactNode {
         storedTargets={overview.basis.energyPlan.targetsByDayType.medium}
         proposal={proposal}
       />
-      {evaluation.pace && <ForecastSummary review={review} />}
+      {evaluation.pace && (
+        <>
+          <ForecastSummary review={review} />
+          <CardNote>{t('checkIn.pace.method')}</CardNote>
+        </>
+      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
-import { applyProfileAnswers, toProfileFormValues, type ProfileAnswers } from '@macrocycle/core';
+import { toProfileFormValues, type ProfileAnswers } from '@macrocycle/core';
+import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,26 +14,18 @@ import { usePlanBasis } from '@/queries/planOverview';
 import { ActivityOptions } from './ActivityOptions';
 import { BodyErrorSummary } from './BodyErrorSummary';
 import { BodyFields } from './BodyFields';
+import { ForecastPreview } from './ForecastPreview';
 import { findInvalidSection } from './formSections';
 import { GoalOptions } from './GoalOptions';
 import { ReviewSheet } from './ReviewSheet';
 import { ScheduleFields } from './ScheduleFields';
-import { TargetAdvice } from './TargetAdvice';
 import { TargetDateFields } from './TargetDateFields';
 import { useEditorExit } from './useEditorExit';
-import { useProfileForm, useValidAnswers } from './useProfileForm';
+import { useProfileForm } from './useProfileForm';
 
 /** The form's sections, except that the goal tab also holds the target date. */
 const TABS = ['goal', 'body', 'activity', 'schedule'] as const;
 type Tab = (typeof TABS)[number];
-
-function EditedTargetAdvice(): ReactNode {
-  const { profile, today } = useActivePlan();
-  const answers = useValidAnswers({ today, storedProfile: profile });
-  if (!answers) return null;
-  const editedProfile = applyProfileAnswers(profile, answers, today);
-  return <TargetAdvice profile={editedProfile} weightKg={answers.weightKg} date={today} />;
-}
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
@@ -44,7 +37,8 @@ export function ProfileScreen(): ReactNode {
   const { isDirty } = useFormState({ control: form.control });
   const closeAfterSave = useEditorExit(isDirty);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const [tab, setTab] = useState<Tab>('goal');
+  const params = useLocalSearchParams();
+  const [tab, setTab] = useState<Tab>(TABS.find((name) => name === params.tab) ?? 'goal');
   const [answersInReview, setAnswersInReview] = useState<ProfileAnswers | null>(null);
 
   function selectTab(nextTab: Tab): void {
@@ -93,7 +87,7 @@ export function ProfileScreen(): ReactNode {
         )}
         {tab === 'body' && <BodyFields today={today} />}
         {tab === 'activity' && <ActivityOptions />}
-        {tab === 'schedule' ? <ScheduleFields /> : <EditedTargetAdvice />}
+        {tab === 'schedule' ? <ScheduleFields /> : <ForecastPreview />}
       </Screen>
       {answersInReview && basis && (
         <ReviewSheet

@@ -1,9 +1,10 @@
-import type { TargetOutlook, UnitSystem } from '@macrocycle/core';
+import { SCHEDULE_TOLERANCE_KG, type TargetOutlook, type UnitSystem } from '@macrocycle/core';
 import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Card, Column, Figure, Overline, Row, Text } from '@/components/ui';
+import { Badge, Card, Text } from '@/components/ui';
+import { CardHeading, FigureColumns } from '@/components/yourPlan/cardParts';
 import type { ColorName } from '@/constants/colors';
 import { useFormatter } from '@/i18n/useFormatter';
 import { useWeightFormatter } from '@/i18n/useWeightFormatter';
@@ -20,6 +21,9 @@ function useOutlookMessage(outlook: TargetOutlook, units: UnitSystem): string {
   const { formatWeight } = useWeightFormatter(units);
   const target = formatWeight(outlook.targetWeightKg);
   const forecast = formatWeight(outlook.forecastWeightKg);
+  const isBelowTarget = outlook.forecastWeightKg < outlook.targetWeightKg - SCHEDULE_TOLERANCE_KG;
+  if (outlook.status === 'onPlan' && isBelowTarget)
+    return t('profile.outlook.belowTarget', { target });
   if (outlook.status !== 'unreachable') {
     return t(`profile.outlook.${outlook.status}`, { target, forecast });
   }
@@ -57,28 +61,18 @@ export function TargetOutlookCard({
     { label: t('profile.outlook.today'), valueKg: weightKg },
     { label: t('profile.outlook.forecast'), valueKg: outlook.forecastWeightKg },
     { label: t('profile.outlook.target'), valueKg: outlook.targetWeightKg },
-  ];
+  ].map(({ label, valueKg }) => ({ label, value: formatWeightValue(valueKg), unit: weightUnit }));
   return (
     <Card aria-live="polite">
-      <Row wrap justify="space-between">
-        <Overline>
-          {t('profile.outlook.title', { date: formatDate(outlook.targetDate, 'monthDay') })}
-        </Overline>
+      <CardHeading
+        title={t('profile.outlook.title', { date: formatDate(outlook.targetDate, 'monthDay') })}
+      >
         <Badge
           color={STATUS_COLORS[outlook.status]}
           label={t(`profile.outlook.status.${outlook.status}`)}
         />
-      </Row>
-      <Row wrap justify="space-between">
-        {figures.map(({ label, valueKg }) => (
-          <Column key={label} accessible>
-            <Text variant="caption" color="textMuted">
-              {label}
-            </Text>
-            <Figure size={28} value={formatWeightValue(valueKg)} unit={weightUnit} />
-          </Column>
-        ))}
-      </Row>
+      </CardHeading>
+      <FigureColumns figures={figures} />
       <Text variant="caption" size={14} color="textMuted">
         {message}
       </Text>

@@ -12,6 +12,7 @@ import {
   selectMenuItem,
   type TestServices,
 } from '@/testing';
+import { BEHIND_PACE } from '@/testing/planScenarios';
 
 function openEditor(url: string, profile?: Partial<ProfileInput>) {
   return renderApp({ url, scenario: { ...FIRST_DAY, profile } });
@@ -23,8 +24,7 @@ function readActivePlan({ database }: TestServices) {
 
 describe('profile', () => {
   test('shows the new targets and their safety limit before saving', async () => {
-    await openEditor('/profile');
-    await pressControl('radio', 'Body');
+    await openEditor('/profile?tab=body');
     await enterText('Current weight', '55');
 
     await pressButton('Review changes');
@@ -64,6 +64,12 @@ describe('profile', () => {
       weightKg,
       profile: { ...profile, goal: 'event' },
     });
+  });
+
+  test('forecasts from the weight trend once there is one', async () => {
+    await renderApp({ url: '/profile', scenario: BEHIND_PACE });
+
+    expect(screen.getByText('Estimated from your weight trend.')).toBeOnTheScreen();
   });
 
   test('opens the section that has an error', async () => {

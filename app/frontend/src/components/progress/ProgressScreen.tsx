@@ -1,4 +1,4 @@
-import { getDietWeek, getPeriodStartDate, PROGRESS_DAY_COUNTS } from '@macrocycle/core';
+import { getPeriodStartDate, PROGRESS_DAY_COUNTS } from '@macrocycle/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +13,7 @@ import {
   useTheme,
 } from '@/components/ui';
 import { LogWeightSheet } from '@/components/weight/LogWeightSheet';
+import { usePlanText } from '@/components/yourPlan/usePlanText';
 import { useActivePlan } from '@/queries/activePlan';
 import { useProgressPlanDays } from '@/queries/progress';
 import { useLatestWeightEntries } from '@/queries/weightEntries';
@@ -25,17 +26,12 @@ const DEFAULT_DAY_COUNT = 30;
 function ProgressHeader({ onLogWeight }: { onLogWeight: () => void }): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
-  const { profile, today } = useActivePlan();
-  const { weekNumber, weekCount } = getDietWeek(profile, today);
+  const { weekLabel } = usePlanText();
   const buttonProps = { icon: 'add', label: t('weight.log'), onPress: onLogWeight } as const;
   return (
     <TabHeader
       title={t('tabs.progress')}
-      overline={
-        weekCount === null
-          ? t('progress.week', { weekNumber })
-          : t('progress.weekOfTotal', { weekNumber, weekCount })
-      }
+      overline={weekLabel}
       actions={
         isLargeText ? (
           <IconButton variant="filled" {...buttonProps} />

@@ -1,10 +1,11 @@
-import type { LocalDate, WeightPeriod } from '@macrocycle/core';
+import type { LocalDate, WeightPeriod, WeightTrend } from '@macrocycle/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Button, Card, Figure, Row, Text } from '@/components/ui';
+import { Badge, Button, Card, Figure, Row } from '@/components/ui';
+import { CardNote } from '@/components/yourPlan/cardParts';
 import { useWeightFormatter } from '@/i18n/useWeightFormatter';
 import { useActivePlan } from '@/queries/activePlan';
 
@@ -13,14 +14,21 @@ import { LegendItem } from './chart/LegendItem';
 import { WeeklyRateBadge } from './WeeklyRateBadge';
 import { WeightChart } from './WeightChart';
 
-/** `period` must have at least one entry. */
-export function WeightCard({ period }: { period: WeightPeriod }): ReactNode {
+interface WeightCardProps {
+  /** Has at least one entry. */
+  period: WeightPeriod;
+  /** The trend without diet breaks, whose rate the insights also state. */
+  dietTrend: WeightTrend | null;
+}
+
+export function WeightCard({ period, dietTrend }: WeightCardProps): ReactNode {
   const { t } = useTranslation();
   const { profile } = useActivePlan();
   const { formatWeight, formatWeightValue, weightUnit } = useWeightFormatter(profile.units);
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
   const { entries, trend, trendWeightKg } = period;
   const selectedEntry = entries.find((entry) => entry.date === selectedDate);
+  const rateTrend = dietTrend ?? trend;
 
   return (
     <Card style={styles.card}>
@@ -37,7 +45,7 @@ export function WeightCard({ period }: { period: WeightPeriod }): ReactNode {
               })}
             />
           ) : (
-            trend && <WeeklyRateBadge trend={trend} />
+            rateTrend && <WeeklyRateBadge trend={rateTrend} />
           )
         }
       >
@@ -47,10 +55,9 @@ export function WeightCard({ period }: { period: WeightPeriod }): ReactNode {
           unit={weightUnit}
         />
       </ChartHeader>
-      {!trend && (
-        <Text variant="caption" color="textMuted">
-          {t('progress.weight.trendPending')}
-        </Text>
+      {!rateTrend && <CardNote>{t('progress.weight.trendPending')}</CardNote>}
+      {rateTrend?.weeklyLossKg !== trend?.weeklyLossKg && (
+        <CardNote>{t('progress.weight.dietBreakExcluded')}</CardNote>
       )}
       <WeightChart period={period} selectedEntry={selectedEntry} onSelect={setSelectedDate} />
       <Row wrap justify="space-between" gap={0}>

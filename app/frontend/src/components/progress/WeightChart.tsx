@@ -1,5 +1,6 @@
 import {
   getWeightDirection,
+  hasTargetDatePassed,
   type LocalDate,
   type SmoothedWeightEntry,
   type WeightPeriod,
@@ -25,7 +26,8 @@ interface WeightChartProps {
 export function WeightChart({ period, selectedEntry, onSelect }: WeightChartProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const { units, targetWeightKg } = useActivePlan().profile;
+  const { profile, today } = useActivePlan();
+  const { units, targetWeightKg } = profile;
   const { formatWeight } = useWeightFormatter(units);
   const { startDate, dayCount, entries, latestEntry, trendWeightKg } = period;
   const [firstEntry = latestEntry] = entries;
@@ -34,7 +36,7 @@ export function WeightChart({ period, selectedEntry, onSelect }: WeightChartProp
     if (targetWeightKg === null) return null;
     const weight = formatWeight(targetWeightKg);
     const remainingKg = trendWeightKg - targetWeightKg;
-    return getWeightDirection(remainingKg, units) === 'loss'
+    return getWeightDirection(remainingKg, units) === 'loss' && !hasTargetDatePassed(profile, today)
       ? t('progress.weight.targetRemaining', { weight, remaining: formatWeight(remainingKg) })
       : t('progress.weight.targetValue', { weight });
   }

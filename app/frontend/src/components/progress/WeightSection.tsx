@@ -1,4 +1,9 @@
-import { calculateWeightPeriod, type WeightEntry, type WeightPeriod } from '@macrocycle/core';
+import {
+  calculateDietTrend,
+  calculateWeightPeriod,
+  type WeightEntry,
+  type WeightPeriod,
+} from '@macrocycle/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,11 +44,14 @@ interface WeightSectionProps {
 /** The weight chart of the last `dayCount` days, or the empty state that applies. */
 export function WeightSection({ entries, dayCount, onLogWeight }: WeightSectionProps): ReactNode {
   const { t } = useTranslation();
-  const { today } = useActivePlan();
+  const { profile, today } = useActivePlan();
   const period = calculateWeightPeriod(entries, today, dayCount);
 
-  // The key clears the selected day when the period changes.
-  if (period && period.entries.length > 0) return <WeightCard key={dayCount} period={period} />;
+  if (period && period.entries.length > 0) {
+    const dietTrend = calculateDietTrend(profile, entries);
+    // The key clears the selected day when the period changes.
+    return <WeightCard key={dayCount} period={period} dietTrend={dietTrend} />;
+  }
   return (
     <>
       <EmptyState

@@ -4,7 +4,7 @@ import { createDayScale } from './chart/dayScale';
 import { createWeightScale, WEIGHT_PLOT_HEIGHT } from './weightScale';
 
 describe('createDayScale', () => {
-  test('places March 26 and 30 exactly four days apart across the clock change in Berlin', () => {
+  test('positions March 26 and 30 exactly four days apart across the clock change in Berlin', () => {
     setTimeZone('Europe/Berlin');
 
     const { getX, dayWidth } = createDayScale('2027-03-25', 7, 280);

@@ -8,7 +8,7 @@ import type { ColorName } from '@/constants/colors';
 import { useWeightFormatter } from '@/i18n/useWeightFormatter';
 import { useActivePlan } from '@/queries/activePlan';
 
-import { CardHeading, CardLink, CardNote, FigureColumns } from './cardParts';
+import { CardHeading, CardNote, FigureColumns } from './cardParts';
 import { usePlanText } from './usePlanText';
 import { WeekProgress } from './WeekProgress';
 
@@ -19,15 +19,22 @@ const STATUS_COLORS: Record<TargetStatus['kind'], ColorName> = {
   unreachable: 'danger',
 };
 
+interface ForecastCardProps {
+  overview: PlanOverview;
+  /** The last row of the card. */
+  children?: ReactNode;
+}
+
 /** The pace and, with a target date, the expected weight on it. */
-export function ForecastCard({ overview }: { overview: PlanOverview }): ReactNode {
+export function ForecastCard({ overview, children }: ForecastCardProps): ReactNode {
   const { t } = useTranslation();
   const { goal, units } = useActivePlan().profile;
   const { formatWeightValue, weightUnit } = useWeightFormatter(units);
   const { goalLabel, describeTargetStatus } = usePlanText();
   const { pace, isPaceTooFast, forecast, targetStatus } = overview;
   const direction = getWeightDirection(pace.weeklyLossKg, units);
-  const isExpectedLoss = pace.source === 'formula' && direction === 'loss';
+  const isObservedPace = pace.source === 'trend' && !forecast;
+  const isExpectedLoss = !isObservedPace && direction === 'loss';
   const figures = compact([
     {
       label: t(`yourPlan.forecast.currentWeight.${pace.source}`),
@@ -48,11 +55,6 @@ export function ForecastCard({ overview }: { overview: PlanOverview }): ReactNod
     },
   ]);
 
-  function getLinkLabel(): string {
-    if (!forecast) return t('yourPlan.forecast.addDate');
-    return t(targetStatus ? 'yourPlan.forecast.changeTarget' : 'yourPlan.forecast.addTarget');
-  }
-
   return (
     <Card>
       <CardHeading title={t(`yourPlan.forecast.title.${goal}`)}>
@@ -70,7 +72,7 @@ export function ForecastCard({ overview }: { overview: PlanOverview }): ReactNod
         <CardNote>{t(`yourPlan.forecast.source.${pace.source}`)}</CardNote>
       </Column>
       {isPaceTooFast && <Banner icon="warning-outline" message={t('yourPlan.forecast.tooFast')} />}
-      <CardLink label={getLinkLabel()} href="/profile" />
+      {children}
     </Card>
   );
 }

@@ -1,4 +1,9 @@
-import { getDietWeek, type LocalDate, type TargetStatus } from '@macrocycle/core';
+import {
+  getDietWeek,
+  hasTargetDatePassed,
+  type LocalDate,
+  type TargetStatus,
+} from '@macrocycle/core';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/i18n/useFormatter';
@@ -8,7 +13,7 @@ import { useActivePlan } from '@/queries/activePlan';
 interface PlanText {
   /** "Show day", "Event day" or "General health". */
   goalLabel: string;
-  /** "Week 9 of 16", or "Week 9" without a target date. */
+  /** "Week 9 of 16", "Week 9" without a target date, or "At maintenance" after it. */
   weekLabel: string;
   /** Formats a whole number with its sign. */
   formatChange: (change: number) => string;
@@ -23,7 +28,14 @@ export function usePlanText(): PlanText {
   const { profile, today } = useActivePlan();
   const { formatDate, formatNumber } = useFormatter();
   const { formatWeight } = useWeightFormatter(profile.units);
-  const { weekNumber, weekCount } = getDietWeek(profile, today);
+
+  function getWeekLabel(): string {
+    if (hasTargetDatePassed(profile, today)) return t('yourPlan.afterLastWeek');
+    const { weekNumber, weekCount } = getDietWeek(profile, today);
+    return weekCount === null
+      ? t('yourPlan.week', { weekNumber })
+      : t('yourPlan.weekOfCount', { weekNumber, weekCount });
+  }
 
   function formatChange(change: number): string {
     const value = formatNumber(Math.abs(change));
@@ -50,10 +62,7 @@ export function usePlanText(): PlanText {
 
   return {
     goalLabel: t(`yourPlan.goalLabel.${profile.goal}`),
-    weekLabel:
-      weekCount === null
-        ? t('yourPlan.week', { weekNumber })
-        : t('yourPlan.weekOfCount', { weekNumber, weekCount }),
+    weekLabel: getWeekLabel(),
     formatChange,
     formatPlanDate,
     describeTargetStatus,

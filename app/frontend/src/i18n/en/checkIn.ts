@@ -49,6 +49,8 @@ export const checkIn = {
     expected: 'Expected',
     adherence: 'On plan',
     weeklyUnit: '{{unit}}/wk',
+    method:
+      'This pace covers up to four weeks. It never counts your first week, when much of the loss is water.',
   },
   targets: {
     proposedTitle: 'Suggested from today',

@@ -72,6 +72,8 @@ export const profile = {
       unreachable: 'Out of safe reach',
     },
     onPlan: 'By the formula, this plan takes you to about {{forecast}} as it stands.',
+    belowTarget:
+      "By the formula, you'd reach {{target}} early and keep losing. Set a new goal when you get there.",
     needsCheckIns:
       'By the formula, this plan takes you to about {{forecast}}. Reaching {{target}} takes the calorie cuts of weekly check-ins, part of Macrocycle Pro.',
     unreachable: "{{target}} can't be reached safely by then.",

@@ -1,6 +1,4 @@
 export const progress = {
-  week: 'Week {{weekNumber}}',
-  weekOfTotal: 'Week {{weekNumber}} of {{weekCount}}',
   period: 'Period',
   dayCount: '{{dayCount}} days',
   clearSelection: 'Show the whole period',
@@ -11,6 +9,7 @@ export const progress = {
     trendTitle: 'Weight trend',
     latestTitle: 'Latest weight',
     trendPending: 'Your weekly rate appears once you have two weigh-ins a week apart.',
+    dietBreakExcluded: 'Your weekly rate leaves out your diet break.',
     rate: { loss: '{{weight}} a week', gain: '{{weight}} a week', steady: 'Holding steady' },
     weighIn: 'Weigh-in',
     trend: 'Trend',

@@ -3,6 +3,7 @@ export const yourPlan = {
   goalLabel: { competition: 'Show day', event: 'Event day', health: 'General health' },
   week: 'Week {{weekNumber}}',
   weekOfCount: 'Week {{weekNumber}} of {{weekCount}}',
+  afterLastWeek: 'At maintenance',
   increase: '+{{value}}',
   decrease: '−{{value}}',
   percent: '%',
@@ -47,11 +48,12 @@ export const yourPlan = {
     expectedLoss: 'Expected loss',
     weeklyUnit: '{{unit}} a week',
     source: {
-      formula: 'Estimated by formula until your weigh-ins show a trend.',
+      formula: 'Estimated by formula until you have a trend.',
       trend: 'Estimated from your weight trend.',
     },
     target: {
-      ahead: "You're heading for {{gap}} below your {{target}} target.",
+      ahead:
+        "You're heading for {{gap}} below your {{target}} target. A check-in or a diet break can ease the pace.",
       onSchedule: "You're on course to finish at or near your {{target}} target.",
       behind:
         "You're heading for {{gap}} above your {{target}} target. Weekly check-ins can still close the gap.",
@@ -85,7 +87,7 @@ export const yourPlan = {
     title: 'Diet break',
     description:
       "Seven days at maintenance to ease hunger. Check-ins and insights won't read it as a stall.",
-    forecast: 'Starting today moves your forecast to {{weight}}.',
+    forecast: 'If you start today, your forecast is {{weight}}.',
     start: 'Start a diet break',
     started: 'Diet break started',
     end: 'End the break today',
