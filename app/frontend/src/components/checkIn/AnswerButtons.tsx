@@ -44,7 +44,7 @@ export function AnswerButtons({ evaluation, onLogWeight }: AnswerButtonsProps): 
     return (
       <ButtonRow>
         <Button variant="secondary" label={t('checkIn.skip')} {...declineProps} />
-        <Button icon="add" label={t('weight.log')} onPress={onLogWeight} />
+        <Button label={t('weight.log')} onPress={onLogWeight} />
       </ButtonRow>
     );
   }

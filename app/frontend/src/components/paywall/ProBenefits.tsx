@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, IconTile, Row, Text } from '@/components/ui';
+import { Column, IconTile, Row, Text, useTheme } from '@/components/ui';
 
 const BENEFITS = [
   { key: 'assistant', icon: { material: 'robot-outline' } },
@@ -13,11 +13,12 @@ const BENEFITS = [
 
 export function ProBenefits(): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   return (
     <Column gap={10} style={styles.list}>
       {BENEFITS.map(({ key, icon }) => (
         <Row key={key} gap={12}>
-          <IconTile icon={icon} />
+          {!isLargeText && <IconTile icon={icon} />}
           <Column fill>
             <Text variant="bodyStrong">{t(`paywall.benefits.${key}.title`)}</Text>
             <Text variant="caption" color="textMuted">

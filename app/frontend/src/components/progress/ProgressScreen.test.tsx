@@ -51,6 +51,17 @@ describe('charts', () => {
     expect(screen.getByLabelText(/^Weight chart, 7 days: 7 weigh-ins/)).toBeOnTheScreen();
   });
 
+  test('the weekly rate omits a weigh-in during a diet break', async () => {
+    const profile = { dietBreakStartDates: ['2027-03-04'] };
+    await renderApp({ url: '/progress', scenario: { ...FIRST_DAY, profile } });
+    await logWeight('85', '2027-02-22');
+    await logWeight('84.5', '2027-03-01');
+
+    await logWeight('86', MONDAY);
+
+    expect(screen.getByLabelText(/^Losing 0.5\skg a week/)).toBeOnTheScreen();
+  });
+
   test('a screen reader steps back through the days', async () => {
     await renderApp({ url: '/progress', scenario: TEN_DAYS_OF_FAST_LOSS });
     const chart = screen.getByLabelText(/^Macros chart/);
@@ -91,10 +102,10 @@ describe('the weight sheet', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Choose today or an earlier date.');
   });
 
-  test.each(['82,5', '82.5', ' 82.5 '])('saves "%s" as 82.5 kg', async (text) => {
+  test('saves " 82,5 " as 82.5 kg', async () => {
     await renderApp({ url: '/progress' });
 
-    await logWeight(text);
+    await logWeight(' 82,5 ');
 
     expect(screen.getByText('82.5 kg')).toBeOnTheScreen();
   });

@@ -42,14 +42,14 @@ export function ReminderOfferCard(): ReactNode {
       />
       <ButtonRow>
         <Button
-          variant="secondary"
+          variant="text"
           isCompact
           label={t('reminders.offer.decline')}
           onPress={() => updateSettings.mutate({ hasAnsweredReminderOffer: true })}
         />
         <Button
           variant="secondary"
-          icon="checkmark"
+
           isCompact
           label={t('reminders.offer.accept')}
           onPress={acceptOffer}

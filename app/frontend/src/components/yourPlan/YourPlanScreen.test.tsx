@@ -78,6 +78,15 @@ describe('Summary', () => {
     expect(screen.getByText("It's show day")).toBeOnTheScreen();
   });
 
+  test('a final weight logged 10 days after the target date gives a result', async () => {
+    await renderApp({ scenario: { ...FINISHED_PREP, remainingDayCount: -10, weeklyLossKg: null } });
+
+    await pressButton('Log final weight');
+    await pressButton('Save');
+
+    expect(screen.getByText('Finish')).toBeOnTheScreen();
+  });
+
   test('shows the result and asks for the next goal after the target date', async () => {
     await renderApp({ scenario: { ...FINISHED_PREP, remainingDayCount: -1 } });
     expect(screen.getByText('Lost')).toBeOnTheScreen();
