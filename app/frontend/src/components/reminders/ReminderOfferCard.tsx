@@ -42,7 +42,7 @@ export function ReminderOfferCard(): ReactNode {
       />
       <ButtonRow>
         <Button
-          variant="text"
+          variant="secondary"
           isCompact
           label={t('reminders.offer.decline')}
           onPress={() => updateSettings.mutate({ hasAnsweredReminderOffer: true })}

@@ -5,7 +5,7 @@ export const insights = {
     description: 'Insights come with Macrocycle Pro.',
   },
   pending: {
-    title: 'Your first insight is on its way',
+    title: 'An insight is on its way',
     description: 'It needs two weigh-ins at least a week apart.',
   },
   earlier: 'Earlier insights',
