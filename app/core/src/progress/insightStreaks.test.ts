@@ -70,3 +70,12 @@ test('the latest streaks are three of different kinds', () => {
     '2027-03-02-rate_fast',
   ]);
 });
+
+test('a change to maintenance starts a new streak', () => {
+  const streaks = listInsightStreaks([
+    createInsight('2027-03-01', 'on_track'),
+    { ...createInsight('2027-03-02', 'on_track'), isAtMaintenance: true },
+  ]);
+
+  expect(streaks.map(({ startDate }) => startDate)).toEqual(['2027-03-02', '2027-03-01']);
+});

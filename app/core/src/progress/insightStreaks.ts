@@ -29,7 +29,10 @@ export function listInsightStreaks(insights: readonly Insight[]): InsightStreak[
     const runIndex = runDates.indexOf(insight.date);
     const nextRunDate = runDates[runIndex - 1];
     const streak = streaks.find(
-      ({ kind, startDate }) => kind === insight.kind && startDate === nextRunDate,
+      ({ kind, isAtMaintenance, startDate }) =>
+        kind === insight.kind &&
+        isAtMaintenance === insight.isAtMaintenance &&
+        startDate === nextRunDate,
     );
     if (streak) streak.startDate = insight.date;
     else streaks.push({ ...insight, startDate: insight.date, isCurrent: runIndex === 0 });
