@@ -21,7 +21,7 @@ import { readLatestWeightEntries, readWeightEntry, readWeightPeriod } from '@/db
 
 import { findActivePlan, getActivePlan, type ActionContext } from './action';
 
-export async function readPlanBasisInput(context: ActionContext): Promise<PlanBasisInput> {
+async function readPlanBasisInput(context: ActionContext): Promise<PlanBasisInput> {
   const { connection } = context;
   const { profile, today } = await getActivePlan(context);
   return {

@@ -42,10 +42,11 @@ export function useDatabaseQuery<Data, Selection = Data>({
 
 export function useRefetchDatabaseQueries(): () => Promise<void> {
   const queryClient = useQueryClient();
-  return useCallback(
-    () => queryClient.invalidateQueries({ queryKey: [DATABASE_KEY] }),
-    [queryClient],
-  );
+  return useCallback(async () => {
+    // Cancelling settles the refetch of an earlier action, so that actions complete in order.
+    await queryClient.cancelQueries({ queryKey: [DATABASE_KEY] });
+    await queryClient.invalidateQueries({ queryKey: [DATABASE_KEY] });
+  }, [queryClient]);
 }
 
 export interface ActionMutation<Input, Result = void> {

@@ -8,8 +8,8 @@ import { TopicSection } from './TopicSection';
 
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();
-  const sent = t('about.privacy.sent', { returnObjects: true });
-  const kept = t('about.privacy.kept', { returnObjects: true });
+  const sentTopics = t('about.privacy.sent', { returnObjects: true });
+  const storedTopics = t('about.privacy.stored', { returnObjects: true });
   return (
     <Screen header={<StackHeader title={t('about.privacy.title')} />}>
       <Column align="center" gap={8} style={styles.introduction}>
@@ -24,17 +24,17 @@ export function PrivacyScreen(): ReactNode {
       <TopicSection
         title={t('about.privacy.sentTitle')}
         topics={[
-          { ...sent.search, icon: 'search' },
-          { ...sent.assistant, icon: { material: 'robot-outline' } },
-          { ...sent.subscription, icon: 'card' },
-          { ...sent.backups, icon: 'cloud-upload' },
+          { ...sentTopics.search, icon: 'search' },
+          { ...sentTopics.assistant, icon: { material: 'robot-outline' } },
+          { ...sentTopics.subscription, icon: 'card' },
+          { ...sentTopics.backups, icon: 'cloud-upload' },
         ]}
       />
       <TopicSection
-        title={t('about.privacy.keptTitle')}
+        title={t('about.privacy.storedTitle')}
         topics={[
-          { ...kept.records, icon: 'phone-portrait', iconColor: 'success' },
-          { ...kept.deletion, icon: 'trash', iconColor: 'danger' },
+          { ...storedTopics.records, icon: 'phone-portrait', iconColor: 'success' },
+          { ...storedTopics.deletion, icon: 'trash', iconColor: 'danger' },
         ]}
       />
     </Screen>

@@ -24,6 +24,7 @@ export function SourceSection(): ReactNode {
         {SOURCES.map(({ name, url }) => (
           <ListRow
             key={name}
+            role="link"
             title={t(`about.sources.${name}.title`)}
             subtitle={t(`about.sources.${name}.subtitle`)}
             trailing={<Icon name="open-outline" color="textMuted" />}

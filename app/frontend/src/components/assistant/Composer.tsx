@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import {
   Banner,
   Column,
+  ErrorText,
   IconButton,
   Row,
   Text,
@@ -23,18 +24,13 @@ const COUNTER_MIN_LENGTH = 800;
 function CharacterCounter({ length }: { length: number }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const isTooLong = length > MAX_MESSAGE_LENGTH;
+  const lengths = { length: formatNumber(length), maxLength: formatNumber(MAX_MESSAGE_LENGTH) };
+  if (length > MAX_MESSAGE_LENGTH) {
+    return <ErrorText align="right">{t('assistant.tooLong', lengths)}</ErrorText>;
+  }
   return (
-    <Text
-      role={isTooLong ? 'alert' : undefined}
-      variant="caption"
-      color={isTooLong ? 'danger' : 'textMuted'}
-      align="right"
-    >
-      {t(isTooLong ? 'assistant.tooLong' : 'assistant.characterCount', {
-        length: formatNumber(length),
-        maxLength: formatNumber(MAX_MESSAGE_LENGTH),
-      })}
+    <Text variant="caption" color="textMuted" align="right">
+      {t('assistant.characterCount', lengths)}
     </Text>
   );
 }

@@ -20,7 +20,9 @@ export function BackupSection(): ReactNode {
   ] as const;
   // The system presents one share sheet or picker at a time.
   const isBusy = rows.some(({ task }) => task.isPending);
-  const spinner = <ActivityIndicator aria-label={t('common.loading')} color={colors.textMuted} />;
+  const spinner = (
+    <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.textMuted} />
+  );
 
   return (
     <Section title={t('backup.section')}>

@@ -8,8 +8,15 @@ import type { ReactNode } from 'react';
 import { useController, type RefCallBack } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow } from '@/components/profile/FieldRow';
-import { Column, Field, NumberField, Section, SegmentedControl, TextField } from '@/components/ui';
+import {
+  Column,
+  Field,
+  FieldRow,
+  NumberField,
+  Section,
+  SegmentedControl,
+  TextField,
+} from '@/components/ui';
 import { SPACING } from '@/constants/layout';
 import { useFormatter } from '@/i18n/useFormatter';
 

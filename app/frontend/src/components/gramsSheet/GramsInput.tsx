@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Column, IconButton, Row, Text, TextInput } from '@/components/ui';
+import { Column, ErrorText, IconButton, Row, Text, TextInput } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 import { usePortionFormatter } from '@/i18n/usePortionFormatter';
 import { useActivePlan } from '@/queries/activePlan';
@@ -22,13 +22,13 @@ function GramsCaption({ form }: { form: GramsForm }): ReactNode {
   const ounces = usePortionFormatter().formatOunces(form.draftEntry, profile.units);
   if (form.isInvalid) {
     return (
-      <Text role="alert" variant="caption" color="danger" align="center">
+      <ErrorText align="center">
         {t('gramsSheet.amountError', {
           min: formatNumber(GRAMS_RANGE.min),
           max: formatNumber(GRAMS_RANGE.max),
           unit: t(`units.${basisUnit}`),
         })}
-      </Text>
+      </ErrorText>
     );
   }
   if (ounces !== null) {

@@ -10,7 +10,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GramsSheet } from '@/components/gramsSheet/GramsSheet';
-import { hideToast, ListCard, Section, showToast } from '@/components/ui';
+import { ListCard, Section, showToast } from '@/components/ui';
 import { useActivePlan } from '@/queries/activePlan';
 import { useExcludeFood, useSaveItemPortion } from '@/queries/mealEdits';
 import { useEditMeal } from '@/queries/plan';
@@ -31,12 +31,6 @@ function EditableItem({ meal, item }: { meal: Meal; item: MealItem }): ReactNode
 
   function handleSwap(): void {
     router.navigate({ pathname: '/food-search', params: { mealId: meal.id, itemId: item.id } });
-  }
-
-  function handleAdjust(): void {
-    // A toast would cover the sheet's totals.
-    hideToast();
-    setIsSheetOpen(true);
   }
 
   function handleSave(entry: FoodEntry): void {
@@ -65,7 +59,7 @@ function EditableItem({ meal, item }: { meal: Meal; item: MealItem }): ReactNode
       <EditableItemRow
         item={item}
         onSwap={handleSwap}
-        onAdjust={handleAdjust}
+        onAdjust={() => setIsSheetOpen(true)}
         onRemove={handleRemove}
         onExclude={isFoodAllowed(item.foodId, profile.foodPreferences) ? handleExclude : undefined}
       />

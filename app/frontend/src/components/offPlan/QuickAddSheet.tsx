@@ -13,8 +13,16 @@ import { useState, type ReactNode } from 'react';
 import { useController, useForm, useFormState, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow } from '@/components/profile/FieldRow';
-import { Button, Column, NumberField, Sheet, Text, TextField, useCooldown } from '@/components/ui';
+import {
+  Button,
+  Column,
+  FieldRow,
+  NumberField,
+  Sheet,
+  Text,
+  TextField,
+  useCooldown,
+} from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 
 import {

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Column, hideToast, Icon, Text, Touchable, useTheme } from '@/components/ui';
+import { Card, Column, Icon, Text, Touchable, useTheme } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 import { useActivePlan } from '@/queries/activePlan';
 import { useCurrentTime } from '@/queries/currentTime';
@@ -21,12 +21,6 @@ function OfferCard({ offer }: { offer: RebalanceOffer }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { kcalStatus, gapKcal } = offer.before;
 
-  function openSheet(): void {
-    // The toast of the entry that caused the offer would cover the preview.
-    hideToast();
-    setIsSheetOpen(true);
-  }
-
   function applyOffer(): void {
     setIsSheetOpen(false);
     applyRebalance(offer, (revision) =>
@@ -36,7 +30,7 @@ function OfferCard({ offer }: { offer: RebalanceOffer }): ReactNode {
 
   return (
     <>
-      <Touchable onPress={openSheet}>
+      <Touchable onPress={() => setIsSheetOpen(true)}>
         <Card isHighlighted style={styles.card}>
           {!isLargeText && (
             <Icon name={{ material: 'scale-balance' }} size={22} color="accentText" />

@@ -134,7 +134,7 @@ describe('Settings', () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await renderApp({ url: '/settings', isPro: true });
 
-    await pressButton('Manage subscription');
+    await pressControl('link', 'Manage subscription');
 
     expect(openUrl).toHaveBeenCalledWith(
       Platform.select({

@@ -66,7 +66,7 @@ export function SubscriptionSection(): ReactNode {
           trailing={
             isBusy && (
               <ActivityIndicator
-                aria-label={t('paywall.waitingForStore', { store })}
+                accessibilityLabel={t('paywall.waitingForStore', { store })}
                 color={colors.textMuted}
               />
             )
@@ -74,6 +74,7 @@ export function SubscriptionSection(): ReactNode {
           onPress={() => startCheckout({ kind: 'restore' }, showRestoreStatus)}
         />
         <ListRow
+          role="link"
           icon="card-outline"
           title={t('paywall.subscription.manage')}
           subtitle={t('paywall.subscription.manageHint', { store })}

@@ -2,7 +2,7 @@ import { ACTIVITY_FACTORS, type ActivityFactor } from '@macrocycle/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, OptionCard, Text, type IconName } from '@/components/ui';
+import { Column, ErrorText, OptionCard, type IconName } from '@/components/ui';
 
 import { useProfileField } from './useProfileForm';
 
@@ -19,11 +19,7 @@ export function ActivityOptions(): ReactNode {
   const { value, error, setValue } = useProfileField('activity');
   return (
     <>
-      {error ? (
-        <Text role="alert" variant="caption" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <ErrorText>{error}</ErrorText> : null}
       <Column role="radiogroup" aria-label={t('profile.fields.activity')} gap={8}>
         {ACTIVITY_FACTORS.map((activity) => {
           const { name, icon } = ACTIVITY_LEVELS[activity];

@@ -17,10 +17,9 @@ import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateField, Field, NumberField, SegmentedControl } from '@/components/ui';
+import { DateField, Field, FieldRow, NumberField, SegmentedControl } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 
-import { FieldRow } from './FieldRow';
 import { HeightFields } from './HeightFields';
 import { RequiredPaceNote } from './RequiredPaceNote';
 import { useProfileField, useProfileValue } from './useProfileForm';

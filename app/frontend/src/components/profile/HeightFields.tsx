@@ -2,9 +2,8 @@ import { parseHeightInput, type HeightText } from '@macrocycle/core';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NumberField } from '@/components/ui';
+import { FieldRow, NumberField } from '@/components/ui';
 
-import { FieldRow } from './FieldRow';
 import { useProfileField, useProfileValue } from './useProfileForm';
 
 /** One field for centimeters, or two for feet and inches. */

@@ -9,10 +9,9 @@ import range from 'lodash/range';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Field, SegmentedControl, TimeField } from '@/components/ui';
+import { Banner, Field, FieldRow, SegmentedControl, TimeField } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
 
-import { FieldRow } from './FieldRow';
 import { MealTimesCard } from './MealTimesCard';
 import { useProfileField } from './useProfileForm';
 

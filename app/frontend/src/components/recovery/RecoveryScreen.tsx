@@ -13,7 +13,7 @@ import {
   Row,
   Screen,
   Text,
-  ToastHost,
+  ToastProvider,
   useTheme,
 } from '@/components/ui';
 import { useFormatter } from '@/i18n/useFormatter';
@@ -33,7 +33,7 @@ interface RecoveryScreenProps {
   onRetry: () => void;
 }
 
-/** Renders in place of the root layout, so it mounts its own status bar and toast host. */
+/** Renders in place of the root layout, so it mounts its own status bar and toast provider. */
 export function RecoveryScreen({ cause, error, onRetry }: RecoveryScreenProps): ReactNode {
   const { t } = useTranslation();
   const { colorScheme } = useTheme();
@@ -56,7 +56,7 @@ export function RecoveryScreen({ cause, error, onRetry }: RecoveryScreenProps): 
     </>
   );
   return (
-    <>
+    <ToastProvider>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
       <Screen footer={footer}>
         <Column gap={12} align="center" justify="center" style={styles.summary}>
@@ -86,8 +86,7 @@ export function RecoveryScreen({ cause, error, onRetry }: RecoveryScreenProps): 
           </Text>
         </Card>
       </Screen>
-      <ToastHost />
-    </>
+    </ToastProvider>
   );
 }
 

@@ -5,7 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 
 import { RecoveryScreen } from '@/components/recovery/RecoveryScreen';
-import { SheetProvider, ToastHost, useTheme } from '@/components/ui';
+import { SheetProvider, ToastProvider, useTheme } from '@/components/ui';
 import { ActivePlanContext, useActivePlanQuery } from '@/queries/activePlan';
 import { useRefetchDatabaseQueries } from '@/queries/database';
 import { useEntitlementQuery, useEntitlementSync } from '@/queries/entitlement';
@@ -54,10 +54,11 @@ export function RootLayout(): ReactNode {
   }
   return (
     <ActivePlanContext value={activePlan}>
-      <SheetProvider>
-        <RootStack hasProfile={activePlan !== null} />
-      </SheetProvider>
-      <ToastHost />
+      <ToastProvider>
+        <SheetProvider>
+          <RootStack hasProfile={activePlan !== null} />
+        </SheetProvider>
+      </ToastProvider>
     </ActivePlanContext>
   );
 }

@@ -68,7 +68,7 @@ test('About links to a source', async () => {
   await renderApp({ url: '/settings' });
 
   await pressButton(/About Macrocycle/);
-  await pressButton(/Helms, Aragon and Fitschen/);
+  await pressControl('link', /Helms, Aragon and Fitschen/);
 
   expect(Linking.openURL).toHaveBeenCalledWith('https://doi.org/10.1186/1550-2783-11-20');
 });

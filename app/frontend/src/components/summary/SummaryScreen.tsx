@@ -1,4 +1,4 @@
-import { calculateEnergyPlan, findNextMeal, type PlanDay } from '@macrocycle/core';
+import { findNextMeal, type PlanDay } from '@macrocycle/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,18 +16,19 @@ import { useFormatter } from '@/i18n/useFormatter';
 import { useActivePlan } from '@/queries/activePlan';
 import { useCurrentTime } from '@/queries/currentTime';
 import { usePlanDay } from '@/queries/plan';
+import { usePlanBasis } from '@/queries/planOverview';
 
 import { CalorieCard } from './CalorieCard';
 import { DayCompleteCard } from './DayCompleteCard';
 import { NextMealCard } from './NextMealCard';
 
 function DayCards({ day }: { day: PlanDay }): ReactNode {
-  const { profile, weightKg } = useActivePlan();
+  const { data: planBasis } = usePlanBasis();
   const nextMeal = findNextMeal(day, useCurrentTime());
   return (
     <>
       <CalorieCard day={day} />
-      <SafetyLimitBanner energyPlan={calculateEnergyPlan({ profile, weightKg, date: day.date })} />
+      {planBasis && <SafetyLimitBanner energyPlan={planBasis.energyPlan} />}
       <RebalancePrompt day={day} />
       {nextMeal ? (
         <NextMealCard nextMeal={nextMeal} meals={day.meals} />

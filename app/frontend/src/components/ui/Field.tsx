@@ -1,8 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { CONTROL_HEIGHT, RADIUS } from '@/constants/layout';
 
+import { ErrorText } from './ErrorText';
 import { Column, Row } from './Flex';
 import { Text } from './Text';
 import { useTheme } from './theme';
@@ -21,22 +22,13 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
-  useEffect(() => {
-    // Neither platform announces a view for its alert role.
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
-
   return (
     <Column gap={6}>
       <Text variant="captionStrong" size={14}>
         {label}
       </Text>
       {children}
-      {error ? (
-        <Text role="alert" variant="caption" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <ErrorText>{error}</ErrorText> : null}
       {hint && !error ? (
         <Text variant="caption" color="textMuted">
           {hint}

@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/layout';
 
 import { useTheme } from './theme';
+import { useToastOffset } from './toast';
 
 /** The space kept under a focused input for its hint or error message. */
 const FOCUSED_INPUT_MARGIN = 72;
@@ -40,6 +41,7 @@ export function Screen({
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const backgroundStyle = { backgroundColor: colors.background };
+  useToastOffset(footer ? footerHeight : 0);
 
   return (
     <View

@@ -19,6 +19,7 @@ import { useServices } from '@/services/services';
 import { SheetContainer } from './SheetProvider';
 import { Text } from './Text';
 import { useTheme } from './theme';
+import { hideToast } from './toast';
 import { useBackButton } from './useBackButton';
 
 export const IsInSheetContext = createContext(false);
@@ -67,6 +68,8 @@ function SheetModal({ title, header, onClose, children }: SheetModalProps): Reac
 
   useBackButton(onClose);
   useEffect(() => {
+    // A toast would cover the sheet.
+    hideToast();
     // The modal avoids only a keyboard that opens after it.
     void KeyboardController.dismiss().then(() => modalRef.current?.present());
     return () => Keyboard.dismiss();

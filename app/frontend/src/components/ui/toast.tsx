@@ -1,4 +1,6 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import noop from 'lodash/noop';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,8 +16,10 @@ import { Touchable } from './Touchable';
 
 const DURATION_MS = 3500;
 const DURATION_WITH_ACTION_MS = 7000;
-/** Clears the tab bar and a screen's footer button. */
-const BOTTOM_OFFSET = 78;
+/** Clears the tab bar. */
+const MIN_BOTTOM_OFFSET = 74;
+
+const SetFooterHeightContext = createContext<(height: number) => void>(noop);
 
 interface ToastOptions {
   message: string;
@@ -69,19 +73,33 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible && <ToastView {...props} />,
 };
 
-/** Renders the toasts of `showToast`. The root layout mounts it once. */
-export function ToastHost(): ReactNode {
+/** Renders the toasts of `showToast` over `children`. The root layout mounts it once. */
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomInset = Math.max(insets.bottom, keyboardHeight);
   return (
-    <Toast
-      type="message"
-      position="bottom"
-      config={TOAST_CONFIG}
-      avoidKeyboard={false}
-      bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET}
-    />
+    <SetFooterHeightContext value={setFooterHeight}>
+      {children}
+      <Toast
+        type="message"
+        position="bottom"
+        config={TOAST_CONFIG}
+        avoidKeyboard={false}
+        bottomOffset={bottomInset + Math.max(footerHeight, MIN_BOTTOM_OFFSET)}
+      />
+    </SetFooterHeightContext>
   );
+}
+
+/** Keeps toasts above a footer of `footerHeight` while its screen is focused. */
+export function useToastOffset(footerHeight: number): void {
+  const setFooterHeight = use(SetFooterHeightContext);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) setFooterHeight(footerHeight);
+  }, [isFocused, footerHeight, setFooterHeight]);
 }
 
 const styles = StyleSheet.create({

@@ -75,8 +75,8 @@ export const about = {
         text: "If your phone backs up to iCloud or Google, or you move to a new phone, your Macrocycle data goes along. A file or list that you export goes only where you send it, and isn't encrypted.",
       },
     },
-    keptTitle: 'What stays with you',
-    kept: {
+    storedTitle: 'What stays with you',
+    stored: {
       records: {
         title: 'Your records',
         text: 'Your plan, meal history, weigh-ins, own foods and chat are stored on this phone. Reminders are made here too, and can show your foods on the lock screen.',

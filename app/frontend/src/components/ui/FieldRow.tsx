@@ -1,8 +1,10 @@
 import { Children, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-import { Row, useTheme } from '@/components/ui';
 import { SPACING } from '@/constants/layout';
+
+import { Row } from './Flex';
+import { useTheme } from './theme';
 
 interface FieldRowProps {
   minFieldWidth?: number;
