@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
@@ -19,7 +21,7 @@ const SCREENSHOT_VARIANTS = {
 export default defineConfig<DisplayOptions>({
   outputDir: '.cache/playwright',
   fullyParallel: true,
-  workers: '100%',
+  workers: availableParallelism(),
   forbidOnly: true,
   reporter: 'list',
   timeout: 90_000,
