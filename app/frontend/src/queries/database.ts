@@ -7,10 +7,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { runAction, type Action, type ActionContext } from '@/actions/action';
 import { showToast } from '@/components/ui/toast';
+import { i18n } from '@/i18n';
 import { useServices } from '@/services/services';
 
 /** The first element of the key of every query that an action can outdate. */
@@ -55,12 +55,26 @@ export interface ActionMutation<Input, Result = void> {
   isPending: boolean;
 }
 
+function runWithRetryToast<Result>(
+  operation: () => Promise<Result>,
+  onSuccess?: (result: Result) => void,
+): void {
+  operation().then(onSuccess, () =>
+    showToast({
+      message: i18n.t('common.saveFailed'),
+      action: {
+        label: i18n.t('common.retry'),
+        onPress: () => runWithRetryToast(operation, onSuccess),
+      },
+    }),
+  );
+}
+
 /** Runs `action` as one transaction. A failure changes nothing and shows a toast with Retry. */
 export function useActionMutation<Input = void, Result = void>(
   action: Action<Input, Result>,
   onMutate?: (input: Input) => unknown,
 ): ActionMutation<Input, Result> {
-  const { t } = useTranslation();
   const { database } = useServices();
   const refetchDatabaseQueries = useRefetchDatabaseQueries();
   const { mutateAsync, isPending } = useMutation({
@@ -69,14 +83,8 @@ export function useActionMutation<Input = void, Result = void>(
     onSettled: refetchDatabaseQueries,
   });
 
-  function mutate(input: Input, onSuccess?: (result: Result) => void): void {
-    mutateAsync(input).then(onSuccess, () =>
-      showToast({
-        message: t('common.saveFailed'),
-        action: { label: t('common.retry'), onPress: () => mutate(input, onSuccess) },
-      }),
-    );
-  }
-
-  return { mutate, isPending };
+  return {
+    mutate: (input, onSuccess) => runWithRetryToast(() => mutateAsync(input), onSuccess),
+    isPending,
+  };
 }

@@ -75,8 +75,11 @@ function MealFoods({ meal, isFuture }: Omit<MealCardProps, 'isNext'>): ReactNode
   // The eaten items of a skipped meal still count, so they stay listed.
   const items = meal.items.filter((item) => item.eaten || !meal.skipped);
 
+  // Capturing only these keeps toggleItem stable, so the other rows do not render again.
+  const { id, date } = meal;
+
   function toggleItem(item: MealItem): void {
-    setItemsEaten({ meal, itemIds: [item.id], eaten: !item.eaten });
+    setItemsEaten({ meal: { id, date }, itemIds: [item.id], eaten: !item.eaten });
   }
 
   if (meal.skipped && items.length === 0) return null;

@@ -1,5 +1,6 @@
 import { findNextMeal, type PlanDay } from '@macrocycle/core';
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AssistantButton } from '@/components/assistant/AssistantButton';
@@ -39,6 +40,13 @@ function DayCards({ day }: { day: PlanDay }): ReactNode {
   );
 }
 
+/** While another tab is in front, a change of `day` paints there before it renders here. */
+function DeferredDayCards({ day }: { day: PlanDay }): ReactNode {
+  const deferredDay = useDeferredValue(day);
+  const isFocused = useIsFocused();
+  return <DayCards day={isFocused ? day : deferredDay} />;
+}
+
 export function SummaryScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
@@ -61,7 +69,7 @@ export function SummaryScreen(): ReactNode {
       }
     >
       <GoalDateCard />
-      <QueryContent query={dayQuery}>{(day) => day && <DayCards day={day} />}</QueryContent>
+      <QueryContent query={dayQuery}>{(day) => day && <DeferredDayCards day={day} />}</QueryContent>
       <CheckInCard />
       <WeighInCard />
       <LatestInsights />
