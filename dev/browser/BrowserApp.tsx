@@ -1,10 +1,10 @@
 import './preview.css';
+import './textInputPatches';
 // Precedes expo-router, which reads the URL when it is imported and later writes it back.
 import { launchOptions } from './launchParameter';
 
 import { PRODUCT_IDS } from '@macrocycle/core';
 import { use, type ReactNode } from 'react';
-import { TextInput } from 'react-native';
 
 import { runAction } from '@/actions/action';
 import { App } from '@/components/root/App';
@@ -14,9 +14,6 @@ import { createDemoCommands } from '../demo/commands';
 import { loadScenario } from '../demo/loadScenario';
 import type { LaunchOptions } from './launchOptions';
 import { services } from './services';
-
-// BottomSheetTextInput calls currentlyFocusedInput, which react-native-web lacks.
-Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
 async function applyLaunchOptions(options: LaunchOptions | null): Promise<void> {
   if (!options) return;

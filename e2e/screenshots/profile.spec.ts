@@ -46,6 +46,7 @@ test('Food preferences without a workable protein', async ({ page, openApp, capt
 test('Training', async ({ page, openApp, captureScreen }) => {
   await openApp({ path: '/settings' });
   await page.getByRole('button', { name: 'Training' }).click();
+  await page.getByRole('heading', { name: 'Carb cycle' }).waitFor();
   await captureScreen('training-empty');
 
   for (const name of ['Monday', 'Tuesday', 'Thursday', 'Friday']) {
